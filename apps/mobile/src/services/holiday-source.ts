@@ -1,0 +1,19 @@
+import type { HolidayResponse } from '@workday-alarm/holiday-api';
+
+/** `offline` includes a timeout; `server` includes an invalid response body. */
+export type SyncFailure = 'offline' | 'server' | 'cityNotSupported';
+
+export class HolidaySourceError extends Error {
+  readonly failure: SyncFailure;
+
+  constructor(failure: SyncFailure, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'HolidaySourceError';
+    this.failure = failure;
+  }
+}
+
+export type HolidaySource = {
+  /** Makes one request. Rejects with a `HolidaySourceError`. */
+  fetchHolidays(cityName: string, fromYear: number, toYear: number): Promise<HolidayResponse>;
+};
