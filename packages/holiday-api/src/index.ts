@@ -1,1 +1,2 @@
+export * from './city-list';
 export * from './schemas';
