@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+type OverlayModalProps = { isVisible: boolean; label: string; onClose: () => void; children: ReactNode };
+
+/** A transparent edge-to-edge window. Android's back action calls `onClose`. */
+export function OverlayModal({ isVisible, label, onClose, children }: OverlayModalProps): ReactElement {
+  return (
+    <Modal
+      visible={isVisible}
+      aria-label={label}
+      onRequestClose={onClose}
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      {/* An Android modal is a separate native root, so it needs its own gesture root. */}
+      <GestureHandlerRootView style={styles.root}>{children}</GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});
