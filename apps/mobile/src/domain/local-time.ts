@@ -47,9 +47,13 @@ export function floorMod(dividend: number, divisor: number): number {
   return ((dividend % divisor) + divisor) % divisor;
 }
 
-export function getWeekday(date: LocalDate): Weekday {
+export function getWeekdayOfDayNumber(dayNumber: number): Weekday {
   // Julian day 0 is a Monday.
-  return ((toDayNumber(date) % 7) + 1) as Weekday;
+  return ((dayNumber % 7) + 1) as Weekday;
+}
+
+export function getWeekday(date: LocalDate): Weekday {
+  return getWeekdayOfDayNumber(toDayNumber(date));
 }
 
 export function getYear(date: LocalDate): number {

@@ -1,0 +1,87 @@
+import * as v from 'valibot';
+
+import { usesAltTime, type AlarmDraft } from './alarm';
+import type { Ring } from './alarm-plan';
+import { joinDateTime, type LocalDateTime } from './local-time';
+import { MAX_ROSTER_DAY_COUNT, MIN_ROSTER_DAY_COUNT } from './roster';
+import { TONES } from './tones';
+import { getFieldErrors, maxCharacterCount, normalizeText, type FieldErrors } from './validation';
+
+export const MAX_LABEL_LENGTH = 40;
+export const SNOOZE_MINUTES_RANGE = { min: 1, max: 30 };
+export const SNOOZE_COUNT_RANGE = { min: 0, max: 10 };
+
+function createRangeSchema({ min, max }: { min: number; max: number }, message: string): v.GenericSchema<number> {
+  return v.pipe(v.number(message), v.integer(message), v.minValue(min, message), v.maxValue(max, message));
+}
+
+const timeSchema = v.pipe(v.string('Choose a time'), v.isoTime('Choose a time'));
+
+const commonEntries = {
+  time: timeSchema,
+  label: v.pipe(
+    v.string(),
+    v.transform(normalizeText),
+    maxCharacterCount(MAX_LABEL_LENGTH, `Keep the label to ${MAX_LABEL_LENGTH} characters`),
+  ),
+  toneId: v.picklist(
+    TONES.map((tone) => tone.id),
+    'Choose a tone',
+  ),
+  snoozeMinutes: createRangeSchema(
+    SNOOZE_MINUTES_RANGE,
+    `Choose a snooze between ${SNOOZE_MINUTES_RANGE.min} and ${SNOOZE_MINUTES_RANGE.max} minutes`,
+  ),
+  maxSnoozeCount: createRangeSchema(
+    SNOOZE_COUNT_RANGE,
+    `Choose between ${SNOOZE_COUNT_RANGE.min} and ${SNOOZE_COUNT_RANGE.max} snoozes`,
+  ),
+};
+
+const rosterLengthMessage = `Choose a cycle of ${MIN_ROSTER_DAY_COUNT} to ${MAX_ROSTER_DAY_COUNT} days`;
+
+const rosterSchema = v.object(
+  {
+    days: v.pipe(
+      v.array(v.object({ isWorkDay: v.boolean(), time: v.nullable(timeSchema) })),
+      v.minLength(MIN_ROSTER_DAY_COUNT, rosterLengthMessage),
+      v.maxLength(MAX_ROSTER_DAY_COUNT, rosterLengthMessage),
+      v.someItem((day) => day.isWorkDay, 'Choose at least one work day'),
+    ),
+  },
+  'Choose a roster',
+);
+
+function getRepeatEntries(draft: AlarmDraft, now: LocalDateTime, activeRing: Ring | null): v.ObjectEntries {
+  switch (draft.repeat) {
+    case 'weekdays':
+    case 'daily':
+      return {};
+    case 'weekly':
+      return { days: v.pipe(v.array(v.number()), v.length(1, 'Choose a day')) };
+    case 'custom':
+      return { days: v.pipe(v.array(v.number()), v.nonEmpty('Choose at least one day')) };
+    case 'roster':
+      return { roster: rosterSchema };
+    case 'once': {
+      const isCurrent = (date: string): boolean =>
+        joinDateTime(date, draft.time) > now || (activeRing?.date === date && activeRing.time === draft.time);
+      return { onceDate: v.nullable(v.pipe(v.string(), v.check(isCurrent, 'That date and time have passed'))) };
+    }
+  }
+}
+
+/** `activeRing` is the edited alarm's sounding or snoozed ring; a Once alarm may keep that date and time. */
+export function validateAlarmDraft(
+  draft: AlarmDraft,
+  now: LocalDateTime,
+  activeRing: Ring | null = null,
+): FieldErrors<AlarmDraft> {
+  const altTimeSchema = v.pipe(timeSchema, v.notValue(draft.time, 'Choose a time that differs from the alarm time'));
+  const schema = v.object({
+    ...commonEntries,
+    ...getRepeatEntries(draft, now, activeRing),
+    ...(usesAltTime(draft) ? { altTime: altTimeSchema } : {}),
+  });
+  return getFieldErrors(schema, draft);
+}

@@ -1,0 +1,32 @@
+import * as v from 'valibot';
+
+/** The message to show beside each invalid field. An empty object means that the input is valid. */
+export type FieldErrors<Input> = Partial<Record<keyof Input, string>>;
+
+/** Trims `text` and replaces each run of white space, line ends included, with one space. */
+export function normalizeText(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+/** Counts code points, so that a surrogate pair is one character. Hermes has no `Intl.Segmenter`. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+export function maxCharacterCount(limit: number, message: string): v.CheckAction<string, string> {
+  return v.check((text) => countCharacters(text) <= limit, message);
+}
+
+/** Returns the first error of each field of `input`. */
+export function getFieldErrors<Input>(schema: v.GenericSchema, input: Input): FieldErrors<Input> {
+  const { issues = [] } = v.safeParse(schema, input, { abortPipeEarly: true });
+  return Object.fromEntries(issues.map((issue) => [issue.path?.[0].key, issue.message]));
+}
+
+export function hasFieldErrors(errors: FieldErrors<object>): boolean {
+  return Object.keys(errors).length > 0;
+}
+
+export function assertNoFieldErrors(parameterName: string, errors: FieldErrors<object>): void {
+  if (hasFieldErrors(errors)) throw new RangeError(`${parameterName} has invalid fields: ${JSON.stringify(errors)}`);
+}
