@@ -1,0 +1,13 @@
+// This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
+
+import journal from './meta/_journal.json';
+import m0000 from './0000_create_tables.sql';
+import m0001 from './0001_add_rosters_overrides_and_notices.sql';
+
+export default {
+  journal,
+  migrations: {
+    m0000,
+    m0001,
+  },
+};
