@@ -1,7 +1,6 @@
 import type { HolidayResponse } from '@workday-alarm/holiday-api';
 
-/** `offline` includes a timeout; `server` includes an invalid response body. */
-export type SyncFailure = 'offline' | 'server' | 'cityNotSupported';
+import type { SyncFailure } from '@/domain/settings';
 
 export class HolidaySourceError extends Error {
   readonly failure: SyncFailure;

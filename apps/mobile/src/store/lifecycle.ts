@@ -1,0 +1,38 @@
+import { migrateDatabase } from '@/db/migrate-database';
+import { STALE_AFTER_DAY_COUNT } from '@/domain/settings';
+import type { Services } from '@/services/services';
+
+import { getAppStore, servicesAtom, type AppStore } from './app-store';
+import { restoreAlarms } from './rearm';
+import { reloadStoredData } from './stored-data';
+import { syncHolidaysIfOlderThan } from './sync';
+
+/** A holiday can be declared a week ahead, so an open app syncs sooner than the background task. */
+const FOREGROUND_SYNC_AGE_DAYS = 1;
+
+/**
+ * Migrates and loads the database, then arms the alarms; it makes no network request. Rejects if the database fails,
+ * and otherwise has the result of `rearmAlarms`.
+ */
+export async function launchStore(store: AppStore): Promise<boolean> {
+  await migrateDatabase(store.get(servicesAtom).database);
+  reloadStoredData(store);
+  return restoreAlarms(store);
+}
+
+/** Runs after launch and on each return to the foreground. Rejects only if the database fails. */
+export async function syncInForeground(store: AppStore): Promise<void> {
+  await syncHolidaysIfOlderThan(store, FOREGROUND_SYNC_AGE_DAYS);
+}
+
+/** The background task: re-arms and syncs stale holidays, without React. Resolves to false if either fails. */
+export async function runBackgroundRefresh(services: Services): Promise<boolean> {
+  const store = getAppStore(services);
+  try {
+    const isArmed = await launchStore(store);
+    const syncResult = await syncHolidaysIfOlderThan(store, STALE_AFTER_DAY_COUNT);
+    return isArmed && (syncResult === 'ok' || syncResult === 'superseded');
+  } catch {
+    return false;
+  }
+}

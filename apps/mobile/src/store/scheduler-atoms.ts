@@ -1,0 +1,22 @@
+import { atom } from 'jotai/vanilla';
+
+import type { Permissions, SchedulerState } from '@/domain/scheduler-state';
+
+export const schedulerStateAtom = atom<SchedulerState>({
+  triggerEpochMs: null,
+  alarmStates: {},
+  activeRings: [],
+  missedRings: [],
+  hasUnacknowledgedReboot: false,
+  armedUntilDate: null,
+});
+
+/** Null until the scheduler has answered. */
+export const permissionsAtom = atom<Permissions | null>(null);
+
+/** The error of the latest re-arm, or null if the armed plans match the database. */
+export const rearmErrorAtom = atom<Error | null>(null);
+
+export const soundingRingsAtom = atom((get) =>
+  get(schedulerStateAtom).activeRings.filter((ring) => ring.snoozedUntil === null),
+);
