@@ -1,0 +1,133 @@
+state: QLD
+
+sources:
+  qld-government: >-
+    https://www.qld.gov.au/recreation/travel/holidays/public, as transcribed by github.com/kd-011/au-bizdays (November
+    2026) and, for 2026 and 2027, github.com/zarusirig/paycalculatoraustralia.
+  qld-evenings: >-
+    https://www.qld.gov.au/recreation/travel/holidays/public, as transcribed by
+    github.com/zarusirig/paycalculatoraustralia (September 2026).
+
+holidays:
+  - key: new-years-day
+    name: New Year's Day
+    tier: national
+    dates:
+      - { date: 2026-01-01, source: qld-government }
+      - { date: 2027-01-01, source: qld-government }
+      - { date: 2028-01-01, source: qld-government }
+
+  - key: new-years-day-weekday
+    name: New Year's Day holiday
+    tier: national
+    dates:
+      - { date: 2028-01-03, source: qld-government }
+
+  - key: australia-day
+    name: Australia Day
+    tier: national
+    dates:
+      - { date: 2026-01-26, source: qld-government }
+      - { date: 2027-01-26, source: qld-government }
+      - { date: 2028-01-26, source: qld-government }
+
+  - key: good-friday
+    name: Good Friday
+    tier: national
+    dates:
+      - { date: 2026-04-03, source: qld-government }
+      - { date: 2027-03-26, source: qld-government }
+      - { date: 2028-04-14, source: qld-government }
+
+  - key: easter-saturday
+    name: Easter Saturday
+    tier: state
+    dates:
+      - { date: 2026-04-04, source: qld-government }
+      - { date: 2027-03-27, source: qld-government }
+      - { date: 2028-04-15, source: qld-government }
+
+  - key: easter-sunday
+    name: Easter Sunday
+    tier: state
+    dates:
+      - { date: 2026-04-05, source: qld-government }
+      - { date: 2027-03-28, source: qld-government }
+      - { date: 2028-04-16, source: qld-government }
+
+  - key: easter-monday
+    name: Easter Monday
+    tier: national
+    dates:
+      - { date: 2026-04-06, source: qld-government }
+      - { date: 2027-03-29, source: qld-government }
+      - { date: 2028-04-17, source: qld-government }
+
+  - key: anzac-day
+    name: Anzac Day
+    tier: national
+    dates:
+      - { date: 2026-04-25, source: qld-government }
+      - { date: 2028-04-25, source: qld-government }
+
+  - key: anzac-day-weekday
+    name: Anzac Day holiday
+    tier: national
+    dates:
+      - { date: 2027-04-26, source: qld-government }
+
+  - key: labour-day
+    name: Labour Day
+    tier: state
+    dates:
+      - { date: 2026-05-04, source: qld-government }
+      - { date: 2027-05-03, source: qld-government }
+      - { date: 2028-05-01, source: qld-government }
+
+  - key: kings-birthday
+    name: King's Birthday
+    tier: state
+    dates:
+      - { date: 2026-10-05, source: qld-government }
+      - { date: 2027-10-04, source: qld-government }
+      - { date: 2028-10-02, source: qld-government }
+
+  - key: christmas-eve
+    name: Christmas Eve, from 6 pm
+    tier: state
+    limit:
+      kind: partDay
+      detail: Only the evening is a public holiday.
+    dates:
+      - { date: 2026-12-24, source: qld-evenings }
+      - { date: 2027-12-24, source: qld-evenings }
+      - { date: 2028-12-24, source: qld-government }
+
+  - key: christmas-day
+    name: Christmas Day
+    tier: national
+    dates:
+      - { date: 2026-12-25, source: qld-government }
+      - { date: 2027-12-25, source: qld-government }
+      - { date: 2028-12-25, source: qld-government }
+
+  - key: boxing-day
+    name: Boxing Day
+    tier: national
+    dates:
+      - { date: 2026-12-26, source: qld-government }
+      - { date: 2027-12-26, source: qld-government }
+      - { date: 2028-12-26, source: qld-government }
+
+  - key: christmas-day-weekday
+    name: Christmas Day holiday
+    tier: national
+    dates:
+      - { date: 2027-12-27, source: qld-government }
+
+  - key: boxing-day-weekday
+    name: Boxing Day holiday
+    tier: national
+    dates:
+      - { date: 2026-12-28, source: qld-government }
+      - { date: 2027-12-28, source: qld-government }
