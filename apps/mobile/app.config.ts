@@ -52,6 +52,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/with-android-backup-disabled',
+    './plugins/with-ios-alarms',
   ],
 };
 
