@@ -27,6 +27,7 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.tsx'],
       resolver: 'react-native-reanimated/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
     },
   ],
   testTimeout: 60_000,

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from './theme';
 
-/** Dims the screen behind an overlay. It is hidden from screen readers, which use the overlay's own button. */
+/** Dims the screen behind an overlay. It takes no focus: keyboards and screen readers use the overlay's own button. */
 export function Scrim({ onPress }: { onPress: () => void }): ReactElement {
   const { colors } = useTheme();
   return (
-    <Pressable
+    <View
       aria-hidden
-      accessible={false}
-      tabIndex={-1}
-      onPress={onPress}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onPress}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
     />
   );

@@ -39,6 +39,7 @@ export function SearchField({ label, value, onChangeText, onFocusChange }: Searc
         onChangeText={onChangeText}
         onFocus={() => updateFocus(true)}
         onBlur={() => updateFocus(false)}
+        maxFontSizeMultiplier={1.3}
         autoCorrect={false}
         autoComplete="off"
         returnKeyType="search"

@@ -47,6 +47,6 @@ export function Stepper({ label, value, min, max, onChange, formatValue = String
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
   value: { minWidth: 60, flexShrink: 1 },
 });

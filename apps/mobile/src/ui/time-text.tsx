@@ -7,7 +7,7 @@ import type { ColorRole } from './tokens';
 const TIME_SIZES = {
   ringing: { baseFontSize: 112, maxFontScale: 1, reservedWidth: 32 },
   editor: { baseFontSize: 72, maxFontScale: 1.2, reservedWidth: 96 },
-  summary: { baseFontSize: 68, maxFontScale: 1.1, reservedWidth: 120 },
+  summary: { baseFontSize: 68, maxFontScale: 1.1, reservedWidth: 164 },
   card: { baseFontSize: 44, maxFontScale: 1.4, reservedWidth: 140 },
 };
 
@@ -30,6 +30,7 @@ export function TimeText({ digits, period, size, color }: TimeTextProps): ReactE
   const { baseFontSize, maxFontScale, reservedWidth } = TIME_SIZES[size];
   const widthEm = digits.length * CHARACTER_WIDTH_EM + (period ? PERIOD_WIDTH_EM : 0);
   const fontSize = Math.min(baseFontSize * Math.min(fontScale, maxFontScale), (width - reservedWidth) / widthEm);
+  const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_EM);
 
   return (
     <Text
@@ -37,7 +38,7 @@ export function TimeText({ digits, period, size, color }: TimeTextProps): ReactE
       color={color}
       weight="medium"
       isTabular
-      style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_EM, letterSpacing: fontSize * TRACKING_EM }}
+      style={{ fontSize, lineHeight, height: lineHeight, letterSpacing: fontSize * TRACKING_EM }}
     >
       {digits}
       {period && (
