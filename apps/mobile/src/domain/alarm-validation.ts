@@ -81,7 +81,7 @@ export function validateAlarmDraft(
   const schema = v.object({
     ...commonEntries,
     ...getRepeatEntries(draft, now, activeRing),
-    ...(usesAltTime(draft) ? { altTime: altTimeSchema } : {}),
+    altTime: usesAltTime(draft) ? altTimeSchema : v.unknown(),
   });
   return getFieldErrors(schema, draft);
 }

@@ -10,6 +10,14 @@ import { syncHolidaysIfOlderThan } from './sync';
 /** A holiday can be declared a week ahead, so an open app syncs sooner than the background task. */
 const FOREGROUND_SYNC_AGE_DAYS = 1;
 
+/** A database failure leaves the stored holidays and their age unchanged, so the next occasion tries again. */
+function syncUnattended(store: AppStore, maxAgeDays: number): Promise<boolean> {
+  return syncHolidaysIfOlderThan(store, maxAgeDays).then(
+    (result) => result === 'ok' || result === 'superseded',
+    () => false,
+  );
+}
+
 /**
  * Migrates and loads the database, then arms the alarms; it makes no network request. Rejects if the database fails,
  * and otherwise has the result of `rearmAlarms`.
@@ -20,19 +28,15 @@ export async function launchStore(store: AppStore): Promise<boolean> {
   return restoreAlarms(store);
 }
 
-/** Runs after launch and on each return to the foreground. Rejects only if the database fails. */
-export async function syncInForeground(store: AppStore): Promise<void> {
-  await syncHolidaysIfOlderThan(store, FOREGROUND_SYNC_AGE_DAYS);
+/** Runs after launch and on each return to the foreground. Resolves to false if the sync fails. */
+export function syncInForeground(store: AppStore): Promise<boolean> {
+  return syncUnattended(store, FOREGROUND_SYNC_AGE_DAYS);
 }
 
 /** The background task: re-arms and syncs stale holidays, without React. Resolves to false if either fails. */
 export async function runBackgroundRefresh(services: Services): Promise<boolean> {
   const store = getAppStore(services);
-  try {
-    const isArmed = await launchStore(store);
-    const syncResult = await syncHolidaysIfOlderThan(store, STALE_AFTER_DAY_COUNT);
-    return isArmed && (syncResult === 'ok' || syncResult === 'superseded');
-  } catch {
-    return false;
-  }
+  const isArmed = await launchStore(store).catch(() => false);
+  const isSynced = await syncUnattended(store, STALE_AFTER_DAY_COUNT);
+  return isArmed && isSynced;
 }

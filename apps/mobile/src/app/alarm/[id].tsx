@@ -1,0 +1,1 @@
+export { EditAlarmScreen as default } from '@/features/alarm-editor/edit-alarm-screen';

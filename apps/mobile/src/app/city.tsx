@@ -1,0 +1,1 @@
+export { ChangeCityScreen as default } from '@/features/onboarding/change-city-screen';

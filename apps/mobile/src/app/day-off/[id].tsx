@@ -1,0 +1,1 @@
+export { EditDayOffScreen as default } from '@/features/holidays/edit-day-off-screen';

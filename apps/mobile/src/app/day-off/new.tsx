@@ -1,0 +1,1 @@
+export { NewDayOffScreen as default } from '@/features/holidays/new-day-off-screen';

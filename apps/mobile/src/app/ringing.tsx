@@ -1,0 +1,1 @@
+export { RingingScreen as default } from '@/features/ringing/ringing-screen';

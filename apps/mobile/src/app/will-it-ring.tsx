@@ -1,0 +1,1 @@
+export { WillItRingScreen as default } from '@/features/settings/will-it-ring-screen';

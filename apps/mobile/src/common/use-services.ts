@@ -1,0 +1,8 @@
+import { useAtomValue } from 'jotai';
+
+import type { Services } from '@/services/services';
+import { servicesAtom } from '@/store/app-store';
+
+export function useServices(): Services {
+  return useAtomValue(servicesAtom);
+}
