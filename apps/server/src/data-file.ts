@@ -29,7 +29,7 @@ const holidayDefinitionSchema = v.pipe(
   v.strictObject({
     key: keySchema,
     name: textSchema,
-    tier: v.picklist(HOLIDAY_TIERS),
+    tier: v.pipe(v.string(), v.toLowerCase(), v.picklist(HOLIDAY_TIERS)),
     regions: v.optional(v.pipe(v.array(keySchema), v.nonEmpty('regions must not be empty'))),
     limit: v.optional(v.strictObject({ kind: v.picklist(['partDay', 'sectorOnly']), detail: textSchema })),
     dates: v.pipe(v.array(dateRowSchema), v.nonEmpty('dates must not be empty')),
@@ -41,7 +41,7 @@ const holidayDefinitionSchema = v.pipe(
 );
 
 const dataFileSchema = v.strictObject({
-  state: v.picklist(STATE_CODES),
+  state: v.pipe(v.string(), v.toUpperCase(), v.picklist(STATE_CODES)),
   sources: v.record(keySchema, textSchema),
   holidays: v.array(holidayDefinitionSchema),
 });

@@ -30,6 +30,8 @@ describe('a valid file adds its holiday', () => {
     'with CRLF line ends': VALID_FILE.replaceAll('\n', '\r\n'),
     'with a byte order mark': `\uFEFF${VALID_FILE}`,
     'with trailing spaces': VALID_FILE.replaceAll('\n', '  \n'),
+    'with a lower-case state': VALID_FILE.replace('VIC', 'vic'),
+    'with a capitalised tier': VALID_FILE.replace('regional', 'Regional'),
     'with a quoted date': VALID_FILE.replace('2027-07-05', '"2027-07-05"'),
   };
 
