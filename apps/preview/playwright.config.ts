@@ -40,7 +40,6 @@ export default defineConfig<PreviewOptions>({
     timezoneId: 'Australia/Melbourne',
     locale: 'en-AU',
     viewport: VIEWPORTS.phone,
-    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 15_000,
   },
   projects: [

@@ -34,3 +34,15 @@ test('a fresh preview has no exact-alarm permission', async ({ page }) => {
 
   await expect(page.getByRole('switch', { name: 'Alarms & reminders' })).not.toBeChecked();
 });
+
+test('Reset erases the phone’s settings', async ({ page }) => {
+  await page.goto('/');
+  const offlineSwitch = page.getByRole('switch', { name: 'Offline' });
+  await offlineSwitch.click();
+  await expect(offlineSwitch).toBeChecked();
+  page.once('dialog', (dialog) => dialog.accept());
+
+  await page.getByRole('button', { name: 'Reset' }).click();
+
+  await expect(offlineSwitch).not.toBeChecked();
+});

@@ -22,3 +22,12 @@ test('the database survives a reload', async ({ page, preview }) => {
 
   expect(await getStatus(page)).toMatchObject({ nextRingTime: '2027-01-27T06:30' });
 });
+
+test('a ring loads the alarm’s tone', async ({ page, preview }) => {
+  await preview.openRoute('/', { alarms: [{ toneId: 4 }] });
+  const toneResponse = page.waitForResponse(/tone_4\b/);
+
+  await preview.jumpToNextRing();
+
+  expect((await toneResponse).headers()['content-type']).toMatch(/^audio\//);
+});

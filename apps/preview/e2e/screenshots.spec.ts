@@ -4,6 +4,9 @@ import { REPOSITORY_DIRECTORY } from '../scripts/server-commands';
 import { test } from './support/fixtures';
 import { loadStates } from './support/state-catalogue';
 
+// Without looping animations, each state comes to rest.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 for (const state of loadStates()) {
   test(state.name, async ({ page, preview }, { project }) => {
     const isMainProject = project.name === 'screenshots';

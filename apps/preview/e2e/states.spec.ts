@@ -6,6 +6,9 @@ import { test } from './support/fixtures';
 import { loadStates } from './support/state-catalogue';
 import { VIEWPORTS } from './support/viewports';
 
+// Without looping animations, each state comes to rest.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 async function findSeriousViolations(axe: AxeBuilder): Promise<string[]> {
   // Legacy mode analyses in the page itself, which saves opening a second page for each run.
   const { violations } = await axe.setLegacyMode().analyze();

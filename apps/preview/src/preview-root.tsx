@@ -1,11 +1,7 @@
-import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
-import { Figtree_500Medium } from '@expo-google-fonts/figtree/500Medium';
-import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
-import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
-import { loadAsync } from 'expo-font';
 import type { ComponentType, ReactElement } from 'react';
 
 import { App } from '@/app-root';
+import { useAppFonts } from '@/ui/use-app-fonts';
 
 import { DesktopPreview } from './desktop/desktop-preview';
 import { startDevice } from './device/start-device';
@@ -15,8 +11,6 @@ import { parseStartTime, removeStartTime } from './start-time';
 const DESKTOP_MEDIA_QUERY = '(min-width: 760px) and (min-height: 480px)';
 
 async function createContent(): Promise<ReactElement> {
-  await loadAsync({ Figtree_400Regular, Figtree_500Medium, Figtree_600SemiBold, Figtree_700Bold });
-
   const initialUrl = window.location.href;
   const startTime = parseStartTime(initialUrl);
   // Without the parameter, a reload resumes the stored clock.
@@ -44,6 +38,7 @@ export async function createPreviewRoot(): Promise<ComponentType> {
     </main>
   ));
   return function PreviewRoot(): ReactElement {
+    useAppFonts();
     return content;
   };
 }

@@ -10,6 +10,9 @@ type PreviewFixtures = {
   consoleProblems: string[];
 };
 
+/** Reanimated logs this in development whenever the reduced-motion setting is on. */
+const REDUCED_MOTION_NOTICE = '[Reanimated] Reduced motion setting is enabled';
+
 export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
   fontScale: [1, { option: true }],
 
@@ -18,6 +21,7 @@ export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
       const problems: string[] = [];
       page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
       page.on('console', (message) => {
+        if (message.text().startsWith(REDUCED_MOTION_NOTICE)) return;
         if (['error', 'warning'].includes(message.type()))
           problems.push(`${message.text()} (${message.location().url})`);
       });
