@@ -16,6 +16,12 @@ const REDUCED_MOTION_NOTICE = '[Reanimated] Reduced motion setting is enabled';
 export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
   fontScale: [1, { option: true }],
 
+  context: async ({ context }, provide) => {
+    // A static server has no Fast Refresh sockets, and those of a dev server would change the page during a test.
+    await context.routeWebSocket(/\/(hot|message)\b/, () => undefined);
+    await provide(context);
+  },
+
   consoleProblems: [
     async ({ page }, provide) => {
       const problems: string[] = [];
@@ -32,8 +38,6 @@ export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
   ],
 
   preview: async ({ page, fontScale }, provide) => {
-    // Keeps a dev server's Fast Refresh from changing the page during a test.
-    await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
     await provide(await Preview.attachToPage(page, fontScale));
   },
 });
