@@ -1,6 +1,7 @@
 import type { Alarm } from './alarm';
 import { resolveAlarmDay, type AlarmDay } from './alarm-day';
 import { isRingUpcoming, type AlarmStatus } from './alarm-status';
+import { formatLongDate, formatTime } from './format';
 import { toDayNumber, type LocalDate, type LocalDateTime, type LocalTime } from './local-time';
 import type { WorkCalendar } from './work-calendar';
 
@@ -40,4 +41,11 @@ export function getDayAgenda(
     entries,
     firstRingTime: upcomingTimes.sort()[0] ?? null,
   };
+}
+
+/** The spoken name of a calendar cell, such as "Tuesday 26 January, Australia Day, no alarm". */
+export function describeDayAgenda(agenda: DayAgenda, uses24HourFormat: boolean): string {
+  const { date, holidayName, dayOffName, firstRingTime } = agenda;
+  const ringText = firstRingTime === null ? 'no alarm' : `rings ${formatTime(firstRingTime, uses24HourFormat)}`;
+  return [formatLongDate(date), holidayName, dayOffName, ringText].filter(Boolean).join(', ');
 }

@@ -88,3 +88,9 @@ export function formatDuration(durationMs: number): string {
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** "6:30", "5:00p" or "17:00", for a calendar cell. Most alarms are in the morning, so only pm is marked. */
+export function formatCompactTime(time: LocalTime, uses24HourFormat: boolean): string {
+  const { digits, period } = getTimeParts(time, uses24HourFormat);
+  return period === 'pm' ? `${digits}p` : digits;
+}

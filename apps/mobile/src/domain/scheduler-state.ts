@@ -67,3 +67,7 @@ export type ScheduledNotification = {
   /** The deep link that a tap opens. */
   url: string;
 };
+
+export function isPermissionMissing(status: PermissionStatus | undefined): boolean {
+  return status === 'denied' || status === 'blocked';
+}

@@ -4,7 +4,9 @@ import type { Alarm } from '@/domain/alarm';
 import type { AlarmPlan } from '@/domain/alarm-plan';
 import { getAlarmStatus, type AlarmStatus } from '@/domain/alarm-status';
 import { buildAlarmPlan } from '@/domain/build-alarm-plan';
+import { getDayAgenda, type DayAgenda } from '@/domain/day-agenda';
 import { findMissingHolidayYear } from '@/domain/holiday-coverage';
+import type { LocalDate } from '@/domain/local-time';
 import { buildDayOffNotices } from '@/domain/notifications/day-off-notices';
 import { buildUpcomingAlarmNotices } from '@/domain/notifications/upcoming-alarm-notices';
 import type { ScheduledNotification } from '@/domain/scheduler-state';
@@ -60,4 +62,12 @@ export const notificationsAtom = atom((get): ScheduledNotification[] => {
     ...(showsDayOffNotices ? buildDayOffNotices(statuses, get(workCalendarAtom), now, uses24HourFormat) : []),
     ...(showsUpcomingAlarmNotices ? buildUpcomingAlarmNotices(statuses, now, uses24HourFormat) : []),
   ];
+});
+
+/** A function that returns any date's agenda. It changes whenever an agenda may have changed. */
+export const agendaGetterAtom = atom((get) => {
+  const statuses = get(alarmStatusesAtom);
+  const calendar = get(workCalendarAtom);
+  const now = get(nowAtom);
+  return (date: LocalDate): DayAgenda => getDayAgenda(date, statuses, calendar, now);
 });

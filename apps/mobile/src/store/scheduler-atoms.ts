@@ -1,6 +1,6 @@
 import { atom } from 'jotai/vanilla';
 
-import type { Permissions, SchedulerState } from '@/domain/scheduler-state';
+import { isPermissionMissing, type Permissions, type SchedulerState } from '@/domain/scheduler-state';
 
 export const schedulerStateAtom = atom<SchedulerState>({
   triggerEpochMs: null,
@@ -20,3 +20,6 @@ export const rearmErrorAtom = atom<Error | null>(null);
 export const soundingRingsAtom = atom((get) =>
   get(schedulerStateAtom).activeRings.filter((ring) => ring.snoozedUntil === null),
 );
+
+/** True when the OS lets no alarm ring. */
+export const isAlarmPermissionMissingAtom = atom((get) => isPermissionMissing(get(permissionsAtom)?.exactAlarm));
