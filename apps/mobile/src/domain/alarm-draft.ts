@@ -10,7 +10,7 @@ import {
   type LocalDate,
   type LocalDateTime,
 } from './local-time';
-import { createPresetRoster, ROSTER_PRESETS, type RosterPresetId } from './roster';
+import { createPresetRoster, hasWeekendsOff, ROSTER_PRESETS, type Roster, type RosterPresetId } from './roster';
 import { DEFAULT_TONE_ID } from './tones';
 
 const DEFAULT_ALT_TIME = '09:00';
@@ -67,6 +67,17 @@ export function setRosterPreset(draft: AlarmDraft, presetId: RosterPresetId, tod
   const startDate = ROSTER_PRESETS[presetId].isWeekdayWork ? addDays(getWeekStart(today), 7) : today;
   const roster = createPresetRoster(presetId, startDate);
   return applyInitialHolidayMode({ ...draft, repeat: 'roster', roster }, 'skip');
+}
+
+/** Keeps the current days as the template of a custom cycle, which rings on holidays by default. */
+export function setCustomRoster(draft: AlarmDraft, roster: Roster): AlarmDraft {
+  return applyInitialHolidayMode({ ...draft, roster: { ...roster, presetId: null } }, 'skip');
+}
+
+/** Applies an edit to the cycle. A weekday preset that is edited into shift work loses its default of Skip. */
+export function setRoster(draft: AlarmDraft, roster: Roster): AlarmDraft {
+  const keepsHolidayMode = draft.holidayModeTouched || hasWeekendsOff(roster);
+  return { ...draft, roster, holidayMode: keepsHolidayMode ? draft.holidayMode : 'ring' };
 }
 
 /** Selects `repeat`, gives the fields that it reads a valid value, and applies its default holiday mode. */

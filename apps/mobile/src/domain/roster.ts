@@ -9,8 +9,15 @@ export type RosterDay = {
   time: LocalTime | null;
 };
 
-export type RosterPresetId =
-  'nineDayFortnight' | 'fourWeeklyRdo' | 'alternateWeeks' | 'fourOnFourOff' | 'fourteenOnSevenOff';
+export const ROSTER_PRESET_IDS = [
+  'nineDayFortnight',
+  'fourWeeklyRdo',
+  'alternateWeeks',
+  'fourOnFourOff',
+  'fourteenOnSevenOff',
+] as const;
+
+export type RosterPresetId = (typeof ROSTER_PRESET_IDS)[number];
 
 /** A cycle that repeats in both directions from `startDate`, the date of `days[0]`. */
 export type Roster = {
@@ -22,8 +29,8 @@ export type Roster = {
 
 export type RosterPreset = {
   name: string;
-  /** What `startDate` means to the user. */
-  startDateLabel: string;
+  /** Whether `startDate` is a rostered day off (RDO) or the first of a run of work days. */
+  startsOn: 'rdo' | 'workDay';
   dayCount: number;
   /** Weekday work has its weekends off, and skips holidays by default. */
   isWeekdayWork: boolean;
@@ -34,45 +41,55 @@ export type RosterPreset = {
 export const ROSTER_PRESETS: Record<RosterPresetId, RosterPreset> = {
   nineDayFortnight: {
     name: 'Nine-day fortnight',
-    startDateLabel: 'Next RDO',
+    startsOn: 'rdo',
     dayCount: 14,
     isWeekdayWork: true,
     isRosteredOn: (dayIndex) => dayIndex > 0,
   },
   fourWeeklyRdo: {
     name: 'RDO every four weeks',
-    startDateLabel: 'Next RDO',
+    startsOn: 'rdo',
     dayCount: 28,
     isWeekdayWork: true,
     isRosteredOn: (dayIndex) => dayIndex > 0,
   },
   alternateWeeks: {
     name: 'Alternate weeks',
-    startDateLabel: 'First day on',
+    startsOn: 'workDay',
     dayCount: 14,
     isWeekdayWork: true,
     isRosteredOn: (dayIndex) => dayIndex < 7,
   },
   fourOnFourOff: {
     name: '4 on 4 off',
-    startDateLabel: 'First day on',
+    startsOn: 'workDay',
     dayCount: 8,
     isWeekdayWork: false,
     isRosteredOn: (dayIndex) => dayIndex < 4,
   },
   fourteenOnSevenOff: {
     name: '14 on 7 off',
-    startDateLabel: 'First day on',
+    startsOn: 'workDay',
     dayCount: 21,
     isWeekdayWork: false,
     isRosteredOn: (dayIndex) => dayIndex < 14,
   },
 };
 
+export function isWeekend(date: LocalDate): boolean {
+  return !MONDAY_TO_FRIDAY.includes(getWeekday(date));
+}
+
+/** Returns whether no cycle of `roster` has a work day on a weekend. */
+export function hasWeekendsOff({ startDate, days }: Roster): boolean {
+  const workDates = listDates(startDate, days.length).filter((_, dayIndex) => days[dayIndex]?.isWorkDay);
+  return days.length % 7 === 0 && !workDates.some(isWeekend);
+}
+
 export function createPresetRoster(presetId: RosterPresetId, startDate: LocalDate): Roster {
   const preset = ROSTER_PRESETS[presetId];
   const days = listDates(startDate, preset.dayCount).map((date, dayIndex) => {
-    const isWeekendOff = preset.isWeekdayWork && !MONDAY_TO_FRIDAY.includes(getWeekday(date));
+    const isWeekendOff = preset.isWeekdayWork && isWeekend(date);
     return { isWorkDay: preset.isRosteredOn(dayIndex) && !isWeekendOff, time: null };
   });
   return { presetId, startDate, days };
