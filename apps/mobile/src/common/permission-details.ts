@@ -1,0 +1,50 @@
+import type { LucideIcon } from 'lucide-react-native';
+import AlarmClockCheck from 'lucide-react-native/icons/alarm-clock-check';
+import Bell from 'lucide-react-native/icons/bell';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { atom } from 'jotai';
+
+import type { PermissionName, PermissionStatus } from '@/domain/scheduler-state';
+import type { AlarmScheduler } from '@/services/alarm-scheduler';
+import { servicesAtom } from '@/store/app-store';
+import { permissionsAtom } from '@/store/scheduler-atoms';
+
+type PermissionDescription = { name: PermissionName; icon: LucideIcon; title: string; reason: string };
+
+export type PermissionDetails = PermissionDescription & { status: PermissionStatus };
+
+/** In request order. Each title is the name that the system settings use, where they have one. */
+const DESCRIPTIONS: Record<AlarmScheduler['platform'], PermissionDescription[]> = {
+  android: [
+    {
+      name: 'exactAlarm',
+      icon: AlarmClockCheck,
+      title: 'Alarms & reminders',
+      reason: 'Alarms can’t ring without this.',
+    },
+    { name: 'notifications', icon: Bell, title: 'Notifications', reason: 'Shows Snooze and Dismiss when it rings.' },
+    {
+      name: 'fullScreen',
+      icon: Smartphone,
+      title: 'Show on lock screen',
+      reason: 'Turns the screen on when it rings.',
+    },
+  ],
+  ios: [
+    { name: 'exactAlarm', icon: AlarmClockCheck, title: 'Alarms', reason: 'Alarms can’t ring without this.' },
+    { name: 'notifications', icon: Bell, title: 'Notifications', reason: 'Tells you before a day with no alarm.' },
+  ],
+};
+
+/** The permissions that this phone supports. Empty until the scheduler has answered. */
+export const permissionDetailsAtom = atom((get): PermissionDetails[] => {
+  const permissions = get(permissionsAtom);
+  if (permissions === null) return [];
+  return DESCRIPTIONS[get(servicesAtom).alarmScheduler.platform]
+    .map((description) => ({ ...description, status: permissions[description.name] }))
+    .filter(({ status }) => status !== 'unsupported');
+});
+
+export const missingPermissionsAtom = atom((get) =>
+  get(permissionDetailsAtom).filter(({ status }) => status !== 'granted'),
+);
