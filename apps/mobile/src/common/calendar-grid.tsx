@@ -3,11 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { getShortWeekdayName } from '@/domain/format';
 import { countDaysBetween, getWeekStart, listDates, WEEKDAYS, type LocalDate } from '@/domain/local-time';
+import { DAY_CELL_MAX_FONT_SCALE } from '@/ui/day-cell';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
-
-/** Seven columns cannot wrap, so text in a day cell scales only this far. */
-export const DAY_CELL_MAX_FONT_SCALE = 1.2;
 
 type CalendarGridProps = {
   /** Both dates are inclusive. The other cells of their weeks stay empty. */

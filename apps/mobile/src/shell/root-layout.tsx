@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { atom, useAtomValue } from 'jotai';
 import { useEffect, type ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { servicesAtom } from '@/store/app-store';
 import { soundingRingsAtom } from '@/store/scheduler-atoms';
@@ -39,33 +40,36 @@ export function RootLayout(): ReactElement {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
-      <ToastProvider>
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Protected guard={isOnboarded} redirectTo="/welcome">
-            <Stack.Screen name="(tabs)" />
-            <Stack.Screen name="alarm/new" />
-            <Stack.Screen name="alarm/[id]" />
-            <Stack.Screen name="day-off/new" />
-            <Stack.Screen name="day-off/[id]" />
-            <Stack.Screen name="city" />
-            <Stack.Screen name="will-it-ring" />
-            <Stack.Screen
-              name="day/[date]"
-              options={{
-                presentation: 'transparentModal',
-                animation: 'fade',
-                contentStyle: { backgroundColor: 'transparent' },
-              }}
-            />
-          </Stack.Protected>
-          <Stack.Protected guard={!isOnboarded} redirectTo="/">
-            <Stack.Screen name="welcome" />
-            <Stack.Screen name="permissions" />
-          </Stack.Protected>
-          <Stack.Screen name="ringing" options={{ animation: 'fade', gestureEnabled: false }} />
-        </Stack>
-        <RingingNavigation />
-      </ToastProvider>
+      {/* ExpoRoot's own provider does not measure the insets on every platform. */}
+      <SafeAreaProvider>
+        <ToastProvider>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isOnboarded} redirectTo="/welcome">
+              <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="alarm/new" />
+              <Stack.Screen name="alarm/[id]" />
+              <Stack.Screen name="day-off/new" />
+              <Stack.Screen name="day-off/[id]" />
+              <Stack.Screen name="city" />
+              <Stack.Screen name="will-it-ring" />
+              <Stack.Screen
+                name="day/[date]"
+                options={{
+                  presentation: 'transparentModal',
+                  animation: 'fade',
+                  contentStyle: { backgroundColor: 'transparent' },
+                }}
+              />
+            </Stack.Protected>
+            <Stack.Protected guard={!isOnboarded} redirectTo="/">
+              <Stack.Screen name="welcome" />
+              <Stack.Screen name="permissions" />
+            </Stack.Protected>
+            <Stack.Screen name="ringing" options={{ animation: 'fade', gestureEnabled: false }} />
+          </Stack>
+          <RingingNavigation />
+        </ToastProvider>
+      </SafeAreaProvider>
     </ThemeProvider>
   );
 }
