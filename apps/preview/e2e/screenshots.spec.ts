@@ -2,10 +2,9 @@ import path from 'node:path';
 
 import { REPOSITORY_DIRECTORY } from '../scripts/server-commands';
 import { test } from './support/fixtures';
-import { loadStates } from './support/state-catalogue';
+import { CATALOGUE_OPTIONS, loadStates } from './support/state-catalogue';
 
-// Without looping animations, each state comes to rest.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.use(CATALOGUE_OPTIONS);
 
 for (const state of loadStates()) {
   test(state.name, async ({ page, preview }, { project }) => {

@@ -3,11 +3,10 @@ import { expect } from '@playwright/test';
 
 import { findClippedText } from './support/find-clipped-text';
 import { test } from './support/fixtures';
-import { loadStates } from './support/state-catalogue';
+import { CATALOGUE_OPTIONS, loadStates } from './support/state-catalogue';
 import { VIEWPORTS } from './support/viewports';
 
-// Without looping animations, each state comes to rest.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.use(CATALOGUE_OPTIONS);
 
 async function findSeriousViolations(axe: AxeBuilder): Promise<string[]> {
   // Legacy mode analyses in the page itself, which saves opening a second page for each run.

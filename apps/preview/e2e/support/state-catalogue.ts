@@ -16,6 +16,13 @@ export type PreviewState = {
   enter(preview: Preview): Promise<void>;
 };
 
+export const CATALOGUE_OPTIONS = {
+  // Without looping animations, each state comes to rest.
+  contextOptions: { reducedMotion: 'reduce' },
+  // One page for each worker keeps the compiled bundle. `openRoute` erases the stored data.
+  reuseContext: true,
+} as const;
+
 const STATES_DIRECTORY = path.join(__dirname, '../states');
 
 /** Returns the `states` export of every file in `e2e/states`. */
