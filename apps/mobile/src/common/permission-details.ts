@@ -48,3 +48,5 @@ export const permissionDetailsAtom = atom((get): PermissionDetails[] => {
 export const missingPermissionsAtom = atom((get) =>
   get(permissionDetailsAtom).filter(({ status }) => status !== 'granted'),
 );
+
+export const PERMISSION_REQUEST_FAILURE_MESSAGE = 'Couldn’t ask for that permission. Please try again.';

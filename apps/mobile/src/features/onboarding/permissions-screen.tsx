@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { missingPermissionsAtom, permissionDetailsAtom } from '@/common/permission-details';
+import { PrivacyStatement } from '@/common/privacy-statement';
 import { StatusRow } from '@/common/status-row';
 import { useCommandRunner } from '@/common/use-command-runner';
 import { completeOnboarding } from '@/store/settings-commands';
@@ -59,6 +60,7 @@ export function PermissionsScreen(): ReactElement {
               />
             ))}
           </RowGroup>
+          <PrivacyStatement />
         </View>
       </ScrollView>
       <View style={styles.footer}>

@@ -1,7 +1,11 @@
 import { useAtomValue, useStore } from 'jotai';
 import { useRef, useState } from 'react';
 
-import { missingPermissionsAtom, type PermissionDetails } from '@/common/permission-details';
+import {
+  missingPermissionsAtom,
+  PERMISSION_REQUEST_FAILURE_MESSAGE,
+  type PermissionDetails,
+} from '@/common/permission-details';
 import { useCommandRunner } from '@/common/use-command-runner';
 import { useForegroundListener } from '@/common/use-foreground-listener';
 import type { PermissionName } from '@/domain/scheduler-state';
@@ -30,7 +34,7 @@ export function usePermissionRequests(): PermissionRequests {
   async function requestPermissions(names: PermissionName[]): Promise<void> {
     const [name, ...laterNames] = names.filter(isMissing);
     if (name === undefined) return;
-    const result = await runCommand(() => requestPermission(store, name), 'Couldn’t ask for that. Please try again.');
+    const result = await runCommand(() => requestPermission(store, name), PERMISSION_REQUEST_FAILURE_MESSAGE);
     if (result === null) return;
     if (!isMissing(name)) return requestPermissions(laterNames);
     pausedRequestRef.current = { name, laterNames };

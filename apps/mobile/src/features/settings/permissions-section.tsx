@@ -1,0 +1,38 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+
+import { permissionDetailsAtom, PERMISSION_REQUEST_FAILURE_MESSAGE } from '@/common/permission-details';
+import { StatusRow } from '@/common/status-row';
+import { useCommandRunner } from '@/common/use-command-runner';
+import type { PermissionName } from '@/domain/scheduler-state';
+import { requestPermission } from '@/store/scheduler-commands';
+import { RowGroup } from '@/ui/row-group';
+import { SectionHeading } from '@/ui/section-heading';
+
+export function PermissionsSection(): ReactElement | null {
+  const permissions = useAtomValue(permissionDetailsAtom);
+  const runCommand = useCommandRunner();
+  if (permissions.length === 0) return null;
+
+  function fixPermission(name: PermissionName): void {
+    void runCommand((store) => requestPermission(store, name), PERMISSION_REQUEST_FAILURE_MESSAGE);
+  }
+
+  return (
+    <>
+      <SectionHeading title="Permissions" />
+      <RowGroup>
+        {permissions.map(({ name, icon, title, reason, status }) => (
+          <StatusRow
+            key={name}
+            icon={icon}
+            title={title}
+            subtitle={status === 'granted' ? undefined : reason}
+            okLabel="Allowed"
+            action={status === 'granted' ? undefined : { label: 'Fix', onPress: () => fixPermission(name) }}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Holiday } from '@workday-alarm/holiday-api';
+
+import { formatCount } from '@/domain/format';
+import { listCoveredYears } from '@/domain/holiday-coverage';
+import type { Diagnostics, PermissionName } from '@/domain/scheduler-state';
+import { getLastSyncAt, isSyncOlderThan, STALE_AFTER_DAY_COUNT, type Settings } from '@/domain/settings';
+import type { LocalDateTime } from '@/domain/local-time';
+
+export type HolidayCoverage = { isProblem: boolean; description: string };
+
+export type ReadinessChecks = {
+  missingPermissionNames: PermissionName[];
+  /** `failed`: the scheduler could not read them. */
+  diagnostics: Diagnostics | 'loading' | 'failed';
+  hasRearmFailed: boolean;
+  hasHolidayProblem: boolean;
+};
+
+export type Verdict = {
+  level: 'checking' | 'ready' | 'atRisk' | 'cannotRing';
+  title: string;
+  /** A few words for the row in Settings. */
+  summary: string;
+};
+
+export function getHolidayCoverage(
+  settings: Settings,
+  holidays: readonly Holiday[],
+  missingYear: number | null,
+  now: LocalDateTime,
+): HolidayCoverage {
+  const lastYear = listCoveredYears(holidays).at(-1);
+  if (getLastSyncAt(settings) === null || lastYear === undefined) {
+    return { isProblem: true, description: 'Holidays not synced, so alarms will ring on them' };
+  }
+  if (missingYear !== null) return { isProblem: true, description: `Holiday data missing for ${missingYear}` };
+  if (isSyncOlderThan(settings, STALE_AFTER_DAY_COUNT, now)) {
+    return { isProblem: true, description: 'Not updated for over a week' };
+  }
+  return { isProblem: false, description: `${settings.cityName}, to the end of ${lastYear}` };
+}
+
+function countDiagnosticProblems(diagnostics: ReadinessChecks['diagnostics']): number {
+  if (diagnostics === 'loading') return 0;
+  if (diagnostics === 'failed') return 1;
+  return Object.values(diagnostics).filter((status) => status === 'problem').length;
+}
+
+export function getVerdict(checks: ReadinessChecks): Verdict {
+  const { missingPermissionNames, diagnostics, hasRearmFailed, hasHolidayProblem } = checks;
+  if (hasRearmFailed || missingPermissionNames.includes('exactAlarm')) {
+    return { level: 'cannotRing', title: 'No, not yet', summary: 'Alarms can’t ring' };
+  }
+
+  const ringProblemCount = missingPermissionNames.length + countDiagnosticProblems(diagnostics);
+  const problemCount = ringProblemCount + Number(hasHolidayProblem);
+  if (problemCount > 0) {
+    // Missing holidays cause an extra ring, never silence.
+    const title = ringProblemCount > 0 ? 'It might not wake you' : 'Yes, but maybe on a holiday too';
+    return { level: 'atRisk', title, summary: `${formatCount(problemCount, 'thing')} to fix` };
+  }
+  if (diagnostics === 'loading') return { level: 'checking', title: 'Checking…', summary: 'Checking…' };
+  return { level: 'ready', title: 'Yes, you’re all set', summary: 'Nothing to fix' };
+}
