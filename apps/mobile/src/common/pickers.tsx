@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
@@ -6,14 +7,17 @@ import { uses24HourFormatAtom } from '@/store/time';
 
 import { useServices } from './use-services';
 
+// A picker has its own window, which would cover the ringing screen, so it is hidden while its screen is not focused.
+
 /** The platform's time picker, open while it is mounted. */
-export function TimePicker(props: Omit<TimePickerProps, 'uses24HourFormat'>): ReactElement {
+export function TimePicker(props: Omit<TimePickerProps, 'uses24HourFormat'>): ReactElement | null {
   const { dateTimePickers } = useServices();
-  return <dateTimePickers.TimePicker {...props} uses24HourFormat={useAtomValue(uses24HourFormatAtom)} />;
+  const uses24HourFormat = useAtomValue(uses24HourFormatAtom);
+  return useIsFocused() ? <dateTimePickers.TimePicker {...props} uses24HourFormat={uses24HourFormat} /> : null;
 }
 
 /** The platform's date picker, open while it is mounted. */
-export function DatePicker(props: DatePickerProps): ReactElement {
+export function DatePicker(props: DatePickerProps): ReactElement | null {
   const { dateTimePickers } = useServices();
-  return <dateTimePickers.DatePicker {...props} />;
+  return useIsFocused() ? <dateTimePickers.DatePicker {...props} /> : null;
 }

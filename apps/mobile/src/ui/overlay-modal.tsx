@@ -1,14 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 type OverlayModalProps = { isVisible: boolean; label: string; onClose: () => void; children: ReactNode };
 
+/** False hides every modal below it. A modal's window would cover a route opened later, such as the ringing screen. */
+export const ShowsModalsContext = createContext(true);
+
 /** A transparent edge-to-edge window. Android's back action calls `onClose`. */
 export function OverlayModal({ isVisible, label, onClose, children }: OverlayModalProps): ReactElement {
+  const showsModals = use(ShowsModalsContext);
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && showsModals}
       aria-label={label}
       onRequestClose={onClose}
       animationType="fade"
