@@ -46,6 +46,7 @@ export function DayCell({
   const { primary, secondary, background } = VARIANT_COLORS[variant];
   const captionProps = {
     variant: 'caption',
+    align: 'center',
     color: secondary,
     weight: variant === 'accent' ? 'semibold' : 'medium',
     maxFontSizeMultiplier: DAY_CELL_MAX_FONT_SCALE,

@@ -48,5 +48,5 @@ export function Stepper({ label, value, min, max, onChange, formatValue = String
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
-  value: { minWidth: 60, flexShrink: 1 },
+  value: { minWidth: 68, flexShrink: 1 },
 });
