@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getLastSyncAt } from '@/domain/settings';
+import { formatSyncTime } from '@/domain/sync-text';
+import { settingsAtom } from '@/store/stored-data';
+import { isSyncingAtom } from '@/store/sync';
+import { todayAtom, uses24HourFormatAtom } from '@/store/time';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { TabHeader } from '@/ui/tab-header';
+import { spacing } from '@/ui/tokens';
+
+import { useHolidayRefresh } from './use-holiday-refresh';
+
+export function HolidaysHeader(): ReactElement {
+  const settings = useAtomValue(settingsAtom);
+  const today = useAtomValue(todayAtom);
+  const uses24HourFormat = useAtomValue(uses24HourFormatAtom);
+  const isSyncing = useAtomValue(isSyncingAtom);
+  const refreshHolidays = useHolidayRefresh();
+  const lastSyncAt = getLastSyncAt(settings);
+  const syncText =
+    lastSyncAt === null ? 'Not downloaded yet' : `Updated ${formatSyncTime(lastSyncAt, today, uses24HourFormat)}`;
+
+  return (
+    <View style={styles.header}>
+      <TabHeader
+        title="Holidays"
+        subtitle={`${settings.cityName} · ${isSyncing ? 'Updating…' : syncText}`}
+        actions={
+          <>
+            <Button
+              label="Refresh"
+              icon={RefreshCw}
+              size="small"
+              variant="surface"
+              isBusy={isSyncing}
+              onPress={() => void refreshHolidays()}
+            />
+            <IconButton
+              icon={Plus}
+              variant="primary"
+              label="Add day off"
+              onPress={() => router.navigate('/day-off/new')}
+            />
+          </>
+        }
+      />
+    </View>
+  );
+}
+
+// `TabHeader` has its own side padding, which the list's padding would double.
+const styles = StyleSheet.create({ header: { marginHorizontal: -spacing.lg, marginBottom: -spacing.sm } });
