@@ -35,4 +35,4 @@ kotlinc -Werror -language-version 2.2 -api-version 2.2 -Xjdk-release=1.8 -includ
 
 "$java_command" -Dfile.encoding=UTF-8 -DfixtureDirectory="$mobile_directory/test/fixtures" \
   -classpath "$class_path:$test_jar" org.junit.platform.console.ConsoleLauncher \
-  --select-package expo.modules.alarmclock --fail-if-no-tests --disable-banner --details summary "$@"
+  --scan-class-path "$test_jar" --fail-if-no-tests --disable-banner --details summary "$@"
