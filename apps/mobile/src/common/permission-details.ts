@@ -20,19 +20,19 @@ const DESCRIPTIONS: Record<AlarmScheduler['platform'], PermissionDescription[]> 
       name: 'exactAlarm',
       icon: AlarmClockCheck,
       title: 'Alarms & reminders',
-      reason: 'Alarms can’t ring without this.',
+      reason: 'Needed for any alarm',
     },
-    { name: 'notifications', icon: Bell, title: 'Notifications', reason: 'Shows Snooze and Dismiss when it rings.' },
+    { name: 'notifications', icon: Bell, title: 'Notifications', reason: 'For Snooze and Dismiss' },
     {
       name: 'fullScreen',
       icon: Smartphone,
       title: 'Show on lock screen',
-      reason: 'Turns the screen on when it rings.',
+      reason: 'Turns the screen on',
     },
   ],
   ios: [
-    { name: 'exactAlarm', icon: AlarmClockCheck, title: 'Alarms', reason: 'Alarms can’t ring without this.' },
-    { name: 'notifications', icon: Bell, title: 'Notifications', reason: 'Tells you before a day with no alarm.' },
+    { name: 'exactAlarm', icon: AlarmClockCheck, title: 'Alarms', reason: 'Needed for any alarm' },
+    { name: 'notifications', icon: Bell, title: 'Notifications', reason: 'Warns you of a day off' },
   ],
 };
 

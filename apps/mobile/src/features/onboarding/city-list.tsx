@@ -1,7 +1,7 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { City } from '@workday-alarm/holiday-api';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { buildCityIndex, searchCities } from '@/domain/city-search';
 import { ListRow } from '@/ui/list-row';
@@ -21,6 +21,11 @@ type CityListProps = {
   selectedCityId: string | null;
   onSelect: (city: City) => void;
 };
+
+/** With the keyboard open, the first tap selects a city and a drag closes the keyboard. */
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <ScrollView {...props} keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" />;
+}
 
 function NoMatchMessage(): ReactElement {
   useAnnouncement(NO_MATCH_TITLE);
@@ -70,8 +75,7 @@ export function CityList({ cities, query, selectedCityId, onSelect }: CityListPr
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       initialScrollIndex={selectedIndex > 0 ? selectedIndex - 1 : undefined}
       ListHeaderComponent={hasMatch ? null : <NoMatchMessage />}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      renderScrollComponent={renderScrollView}
       style={styles.list}
       contentContainerStyle={styles.content}
     />

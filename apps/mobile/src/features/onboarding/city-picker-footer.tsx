@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SYNC_FAILURE_MESSAGES } from '@/domain/sync-text';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 
@@ -32,13 +33,24 @@ export function CityPickerFooter({ choice, onDone }: { choice: CityChoice; onDon
       </View>
     );
   }
+  if (failure === 'cityNotSupported') {
+    return (
+      <View style={styles.footer}>
+        <Banner tone="error" message={SYNC_FAILURE_MESSAGES[failure]} />
+        <Text variant="secondary" color="textSecondary" align="center">
+          Choose a nearby city, or go on without holidays.
+        </Text>
+        <Button label="Continue" variant="tonal" onPress={onDone} />
+      </View>
+    );
+  }
   return (
     <View style={styles.footer}>
       <Banner
-        tone={failure === 'cityNotSupported' ? 'error' : 'warning'}
+        tone="warning"
         icon={failure === 'offline' ? CloudOff : undefined}
         message={SYNC_FAILURE_MESSAGES[failure]}
-        action={failure === 'cityNotSupported' ? undefined : { label: 'Try again', onPress: confirmCity }}
+        action={{ label: 'Try again', onPress: confirmCity }}
       />
       <Button label="Continue" onPress={onDone} />
     </View>

@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.summary,
     overflow: 'hidden',
   },
-  title: { maxWidth: 210, marginTop: spacing.lg },
+  title: { maxWidth: 190, marginTop: spacing.lg },
   message: { marginRight: sunriseTextInsets.header },
 });

@@ -18,7 +18,7 @@ import { useAnnouncement } from '@/ui/use-announcement';
 import { OnboardingHero, useHasRoomForHero } from './onboarding-hero';
 import { usePermissionRequests } from './use-permission-requests';
 
-const MISSING_HEADING = { title: 'Let your alarm ring', message: 'Your phone needs your OK to wake you on time.' };
+const MISSING_HEADING = { title: 'Let your alarm ring', message: 'Without these, your phone can’t wake you on time.' };
 const GRANTED_HEADING = { title: 'Ready to wake you', message: 'Your phone will let your alarms ring on time.' };
 
 export function PermissionsScreen(): ReactElement {
@@ -29,7 +29,7 @@ export function PermissionsScreen(): ReactElement {
   const showsHero = useHasRoomForHero();
   const { title, message } = missingNames.length > 0 ? MISSING_HEADING : GRANTED_HEADING;
   const refusalMessage =
-    refusedPermission && `“${refusedPermission.title}” is still off. Switch it on, then come back.`;
+    refusedPermission && `“${refusedPermission.title}” is still off. Try again, or fix it later in Settings.`;
   useAnnouncement(refusalMessage);
   const finishOnboarding = (): void => void runCommand(completeOnboarding);
 
@@ -46,7 +46,7 @@ export function PermissionsScreen(): ReactElement {
                 key={name}
                 icon={icon}
                 title={title}
-                subtitle={status === 'blocked' ? `${reason} Switch it on in your phone’s settings.` : reason}
+                subtitle={status === 'blocked' ? 'Switch it on in your phone’s settings' : reason}
                 okLabel="Allowed"
                 action={
                   status === 'granted'

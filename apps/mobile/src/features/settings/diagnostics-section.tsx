@@ -17,18 +17,18 @@ import { diagnosticsAtom, refreshDiagnostics } from './readiness-state';
 const SECTION_TITLE = 'Phone settings';
 
 const DIAGNOSTICS = [
-  { name: 'alarmVolume', icon: Volume2, title: 'Alarm volume', problem: 'It’s at its lowest. Turn it up.' },
+  { name: 'alarmVolume', icon: Volume2, title: 'Alarm volume', problem: 'Turned all the way down' },
   {
     name: 'doNotDisturb',
     icon: CircleMinus,
     title: 'Do Not Disturb',
-    problem: 'It’s silencing alarms. Let them through.',
+    problem: 'Set to silence alarms',
   },
   {
     name: 'batteryRestriction',
     icon: BatteryMedium,
     title: 'Battery use',
-    problem: 'It’s restricted, which can stop an alarm. Allow background use.',
+    problem: 'Restricted in the background',
   },
 ] as const;
 

@@ -24,7 +24,7 @@ function Countdown({ remainingSeconds }: { remainingSeconds: number }): ReactEle
       <View style={styles.countdownTexts}>
         <Text weight="semibold">Lock your phone now</Text>
         <Text variant="secondary" color="textSecondary">
-          The test rings like a real alarm.
+          The test alarm is about to ring.
         </Text>
       </View>
     </View>
@@ -36,19 +36,18 @@ export function TestAlarmPanel(): ReactElement {
   const requiredPermission = useAtomValue(missingPermissionsAtom).find(({ name }) => name === 'exactAlarm');
   if (state.phase === 'countingDown') return <Countdown remainingSeconds={state.remainingSeconds} />;
 
-  function getHint(): string {
+  function getHint(): string | null {
     if (requiredPermission) return `Allow “${requiredPermission.title}” first.`;
-    if (state.phase === 'finished') return 'Didn’t hear it? Check the list, then try again.';
-    return `It rings in ${TEST_ALARM_DELAY_SECONDS} seconds.`;
+    return state.phase === 'finished' ? 'Didn’t hear it? Check the list, then try again.' : null;
   }
 
+  const hint = getHint();
   return (
     <>
-      {state.phase === 'failed' ? (
-        <FieldError message="Couldn’t set the test alarm. Please try again." />
-      ) : (
+      {state.phase === 'failed' && <FieldError message="Couldn’t set the test alarm. Please try again." />}
+      {hint && (
         <Text variant="secondary" color="textSecondary" align="center">
-          {getHint()}
+          {hint}
         </Text>
       )}
       <Button

@@ -10,7 +10,7 @@ import { FormScreen } from '@/ui/form-screen';
 import { ModalHeader } from '@/ui/modal-header';
 import { spacing } from '@/ui/tokens';
 
-import { CoverageSection } from './coverage-section';
+import { CoverageRows } from './coverage-rows';
 import { DiagnosticsSection } from './diagnostics-section';
 import { PermissionsSection } from './permissions-section';
 import { useVerdict } from './readiness-state';
@@ -39,8 +39,8 @@ export function WillItRingScreen(): ReactElement {
         )}
         <PermissionsSection />
         <DiagnosticsSection />
-        <CoverageSection />
       </View>
+      <CoverageRows />
     </FormScreen>
   );
 }

@@ -9,36 +9,32 @@ import { schedulerStateAtom } from '@/store/scheduler-atoms';
 import { todayAtom } from '@/store/time';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/row-group';
-import { SectionHeading } from '@/ui/section-heading';
 
 import { holidayCoverageAtom } from './readiness-state';
 import { useHolidaySync } from './use-holiday-sync';
 
 /** How far ahead the holidays are downloaded and, on iOS, the alarms are armed. */
-export function CoverageSection(): ReactElement {
+export function CoverageRows(): ReactElement {
   const { isProblem, description } = useAtomValue(holidayCoverageAtom);
   const { armedUntilDate } = useAtomValue(schedulerStateAtom);
   const today = useAtomValue(todayAtom);
   const { isSyncing, startSync } = useHolidaySync();
   return (
-    <>
-      <SectionHeading title="Dates ahead" />
-      <RowGroup>
-        <StatusRow
-          icon={CalendarDays}
-          title="Public holidays"
-          subtitle={description}
-          okLabel="OK"
-          action={isProblem ? { label: 'Sync', isBusy: isSyncing, onPress: startSync } : undefined}
+    <RowGroup>
+      <StatusRow
+        icon={CalendarDays}
+        title="Public holidays"
+        subtitle={description}
+        okLabel="OK"
+        action={isProblem ? { label: 'Sync', isBusy: isSyncing, onPress: startSync } : undefined}
+      />
+      {armedUntilDate !== null && (
+        <ListRow
+          icon={CalendarClock}
+          title={`Alarms are set until ${formatDate(armedUntilDate, today)}`}
+          subtitle="Your iPhone holds only so many. More are added each time you stop an alarm or open the app."
         />
-        {armedUntilDate !== null && (
-          <ListRow
-            icon={CalendarClock}
-            title={`Alarms are set until ${formatDate(armedUntilDate, today)}`}
-            subtitle="Your iPhone holds only so many. More are added each time you stop an alarm or open the app."
-          />
-        )}
-      </RowGroup>
-    </>
+      )}
+    </RowGroup>
   );
 }
