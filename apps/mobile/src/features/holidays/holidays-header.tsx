@@ -3,7 +3,6 @@ import { useAtomValue } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { getLastSyncAt } from '@/domain/settings';
 import { formatSyncTime } from '@/domain/sync-text';
@@ -13,7 +12,6 @@ import { todayAtom, uses24HourFormatAtom } from '@/store/time';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { TabHeader } from '@/ui/tab-header';
-import { spacing } from '@/ui/tokens';
 
 import { useHolidayRefresh } from './use-holiday-refresh';
 
@@ -28,32 +26,27 @@ export function HolidaysHeader(): ReactElement {
     lastSyncAt === null ? 'Not downloaded yet' : `Updated ${formatSyncTime(lastSyncAt, today, uses24HourFormat)}`;
 
   return (
-    <View style={styles.header}>
-      <TabHeader
-        title="Holidays"
-        subtitle={`${settings.cityName} · ${isSyncing ? 'Updating…' : syncText}`}
-        actions={
-          <>
-            <Button
-              label="Refresh"
-              icon={RefreshCw}
-              size="small"
-              variant="surface"
-              isBusy={isSyncing}
-              onPress={() => void refreshHolidays()}
-            />
-            <IconButton
-              icon={Plus}
-              variant="primary"
-              label="Add day off"
-              onPress={() => router.navigate('/day-off/new')}
-            />
-          </>
-        }
-      />
-    </View>
+    <TabHeader
+      title="Holidays"
+      subtitle={`${settings.cityName} · ${isSyncing ? 'Updating…' : syncText}`}
+      actions={
+        <>
+          <Button
+            label="Refresh"
+            icon={RefreshCw}
+            size="small"
+            variant="surface"
+            isBusy={isSyncing}
+            onPress={() => void refreshHolidays()}
+          />
+          <IconButton
+            icon={Plus}
+            variant="primary"
+            label="Add day off"
+            onPress={() => router.navigate('/day-off/new')}
+          />
+        </>
+      }
+    />
   );
 }
-
-// `TabHeader` has its own side padding, which the list's padding would double.
-const styles = StyleSheet.create({ header: { marginHorizontal: -spacing.lg, marginBottom: -spacing.sm } });

@@ -64,22 +64,28 @@ export function HolidaysScreen(): ReactElement {
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
-        renderItem={({ item }) => <ListItemView item={item} />}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <ListItemView item={item} />
+          </View>
+        )}
         recycleItems
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         ListHeaderComponent={
-          <View style={styles.header}>
+          <>
             <HolidaysHeader />
-            <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
-            <SyncNotice isPageEmpty={isListView && items.length === 0} />
-            <AreaNote />
-            {!isListView && (
-              <>
-                <MonthCalendar monthStart={monthStart} onMonthChange={setChosenMonthStart} />
-                <MonthNote monthStart={monthStart} hasEntries={items.length > 0} />
-              </>
-            )}
-          </View>
+            <View style={styles.controls}>
+              <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+              <SyncNotice isPageEmpty={isListView && items.length === 0} />
+              <AreaNote />
+              {!isListView && (
+                <>
+                  <MonthCalendar monthStart={monthStart} onMonthChange={setChosenMonthStart} />
+                  <MonthNote monthStart={monthStart} hasEntries={items.length > 0} />
+                </>
+              )}
+            </View>
+          </>
         }
         ListFooterComponent={isListView ? <ListFooter /> : null}
         refreshControl={
@@ -100,6 +106,7 @@ export function HolidaysScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
-  header: { gap: spacing.sm },
+  content: { paddingBottom: spacing.xxl },
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  item: { paddingHorizontal: spacing.lg },
 });

@@ -31,6 +31,6 @@ export function ListFooter(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.md, paddingTop: spacing.lg },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   hint: { paddingHorizontal: spacing.sm },
 });

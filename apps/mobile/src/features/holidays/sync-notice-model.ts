@@ -20,7 +20,7 @@ export function getSyncNotice(settings: Settings, now: LocalDateTime): SyncNotic
   if (getLastSyncAt(settings) === null) {
     if (syncFailure !== null)
       return { tone: 'warning', message: SYNC_FAILURE_MESSAGES[syncFailure], action: RETRY_ACTION };
-    const message = 'Until they are, alarms ring on public holidays too.';
+    const message = 'Without them, your alarms ring on public holidays too.';
     return { tone: 'warning', message, action: { label: 'Download', type: 'sync' } };
   }
 

@@ -18,7 +18,7 @@ export function DeleteDayOffButton({ name, onConfirm }: { name: string; onConfir
       <ConfirmDialog
         isVisible={isConfirming}
         title="Delete this day off?"
-        message={`Your alarms will no longer allow for “${name}”.`}
+        message={`“${name}” will no longer keep your alarms quiet.`}
         confirmLabel="Delete"
         isDestructive
         onConfirm={confirmDelete}

@@ -23,7 +23,7 @@ export function NameField({ name, error, onChange }: NameFieldProps): ReactEleme
           value={name}
           error={error}
           counter={{ count: countCharacters(normalizedName), limit: MAX_DAY_OFF_NAME_LENGTH }}
-          selectTextOnFocus
+          selectTextOnFocus={name === DEFAULT_DAY_OFF_NAME}
           onChangeText={onChange}
         />
         <ChoiceChips label="Suggestions" options={NAME_OPTIONS} value={normalizedName} onChange={onChange} />
