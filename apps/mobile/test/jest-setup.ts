@@ -11,3 +11,7 @@ jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
   default: jest.requireActual('@react-native/jest-preset/jest/mocks/ViewNativeComponent').default,
   Commands: { hotspotUpdate: jest.fn(), setPressed: jest.fn() },
 }));
+
+// expo-router's test helper installs Reanimated's legacy mock, whose shared values lack the listeners that
+// gesture-handler needs. Reanimated itself runs under Jest.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
