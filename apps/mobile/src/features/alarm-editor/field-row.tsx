@@ -1,13 +1,19 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
 
+import type { ViewInstance } from './alarm-form';
+
 /** Joins a row and the message below it on one surface. */
-export function FieldRow({ children }: PropsWithChildren): ReactElement {
+export function FieldRow({ ref, children }: { ref?: Ref<ViewInstance>; children: ReactNode }): ReactElement {
   const { colors } = useTheme();
-  return <View style={{ backgroundColor: colors.surface, borderRadius: radii.inner }}>{children}</View>;
+  return (
+    <View ref={ref} style={{ backgroundColor: colors.surface, borderRadius: radii.inner }}>
+      {children}
+    </View>
+  );
 }
 
 export const fieldRowStyles = StyleSheet.create({

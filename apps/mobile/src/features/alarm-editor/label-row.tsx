@@ -23,13 +23,15 @@ export function LabelRow({ draft, onChange }: FieldProps): ReactElement {
 
   useEffect(() => {
     if (!isFocused) return;
+    scrollToView(rowRef.current);
+    // A row near the end of the form can scroll far enough only once the keyboard has shortened the form.
     const subscription = Keyboard.addListener('keyboardDidShow', () => scrollToView(rowRef.current));
     return () => subscription.remove();
   }, [isFocused, scrollToView]);
 
   return (
-    <FieldRow>
-      <View ref={rowRef} collapsable={false} style={styles.row}>
+    <FieldRow ref={rowRef}>
+      <View style={styles.row}>
         <Icon icon={Tag} color={isFocused ? 'accentText' : 'textSecondary'} />
         <View aria-hidden style={styles.title}>
           <Text>Label</Text>

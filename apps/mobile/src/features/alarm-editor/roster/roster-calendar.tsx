@@ -19,12 +19,27 @@ type RosterCalendarProps = {
   alarmTime: LocalTime;
   /** Days with this time are highlighted. */
   selectedTime: LocalTime;
+  hasSeveralTimes: boolean;
   onPressDay: (date: LocalDate) => void;
 };
 
-export function RosterCalendar({ roster, alarmTime, selectedTime, onPressDay }: RosterCalendarProps): ReactElement {
+export function RosterCalendar({
+  roster,
+  alarmTime,
+  selectedTime,
+  hasSeveralTimes,
+  onPressDay,
+}: RosterCalendarProps): ReactElement {
   const today = useAtomValue(todayAtom);
   const uses24HourFormat = useAtomValue(uses24HourFormatAtom);
+  // Day and night shifts can have the same digits, so a roster with several times adds am or pm on a second line.
+  const showsPeriod = !uses24HourFormat && hasSeveralTimes;
+
+  function formatDetail(time: LocalTime | null): string {
+    if (time === null) return 'Off';
+    const { digits, period } = getTimeParts(time, uses24HourFormat);
+    return showsPeriod ? `${digits}\n${period}` : digits;
+  }
 
   function renderDay(date: LocalDate): ReactElement {
     const time = getRosterTime(roster, date, alarmTime);
@@ -33,10 +48,11 @@ export function RosterCalendar({ roster, alarmTime, selectedTime, onPressDay }: 
       <DayCell
         label={`${formatLongDate(date)}, ${time === null ? 'off' : formatTime(time, uses24HourFormat)}`}
         dayOfMonth={getDayOfMonth(date)}
-        detail={time === null ? 'Off' : getTimeParts(time, uses24HourFormat).digits}
+        detail={formatDetail(time)}
         variant={time === null ? 'plain' : workDayVariant}
         isOutlined={date === today}
         onPress={() => onPressDay(date)}
+        style={showsPeriod && styles.tallCell}
       />
     );
   }
@@ -61,4 +77,5 @@ const styles = StyleSheet.create({
   month: { gap: spacing.sm, marginTop: spacing.sm },
   // Extends into the panel's padding, which gives the seven columns 48 dp each on a 390 dp screen.
   grid: { marginHorizontal: -spacing.md },
+  tallCell: { flexGrow: 1, minHeight: 68, justifyContent: 'flex-start' },
 });

@@ -25,6 +25,7 @@ export function RosterDaysPanel({ roster, alarmTime, onChange }: RosterDaysPanel
   const [selectedShiftTime, setSelectedShiftTime] = useState<LocalTime | null>(null);
   const selectedTime = selectedShiftTime ?? alarmTime;
   const times = [...new Set([alarmTime, ...shiftTimes])];
+  const hasSeveralTimes = times.length > 1;
 
   function selectTime(time: LocalTime): void {
     setSelectedShiftTime(time === alarmTime ? null : time);
@@ -43,7 +44,7 @@ export function RosterDaysPanel({ roster, alarmTime, onChange }: RosterDaysPanel
   const picker = usePicker(addTime);
   return (
     <ActionPanel title="Work days" action={{ label: 'Add a time', icon: Plus, onPress: picker.openPicker }}>
-      {times.length > 1 && (
+      {hasSeveralTimes && (
         <ChoiceChips
           label="Time to set"
           options={times.map((time) => ({ value: time, label: formatTime(time) }))}
@@ -52,11 +53,17 @@ export function RosterDaysPanel({ roster, alarmTime, onChange }: RosterDaysPanel
         />
       )}
       <Text variant="secondary" color="textSecondary">
-        {times.length > 1
-          ? `Tap a day to ring at ${formatTime(selectedTime)}, and again to switch it off.`
+        {hasSeveralTimes
+          ? `Tap a day for ${formatTime(selectedTime)}, and again for off.`
           : 'Tap a day to switch it on or off.'}
       </Text>
-      <RosterCalendar roster={roster} alarmTime={alarmTime} selectedTime={selectedTime} onPressDay={toggleDay} />
+      <RosterCalendar
+        roster={roster}
+        alarmTime={alarmTime}
+        selectedTime={selectedTime}
+        hasSeveralTimes={hasSeveralTimes}
+        onPressDay={toggleDay}
+      />
       <FormError field="roster" />
       {picker.isOpen && <TimePicker title="Another wake time" value={selectedTime} {...picker.handlers} />}
     </ActionPanel>

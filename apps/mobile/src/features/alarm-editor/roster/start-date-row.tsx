@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DatePicker } from '@/common/pickers';
@@ -11,6 +11,7 @@ import { todayAtom } from '@/store/time';
 import { Banner } from '@/ui/banner';
 import { ListRow } from '@/ui/list-row';
 
+import { useAlarmForm, type ViewInstance } from '../alarm-form';
 import { FieldRow, fieldRowStyles } from '../field-row';
 import { usePicker } from '../use-picker';
 
@@ -20,14 +21,21 @@ type StartDateRowProps = { roster: Roster; onChange: (roster: Roster) => void };
 
 export function StartDateRow({ roster, onChange }: StartDateRowProps): ReactElement {
   const today = useAtomValue(todayAtom);
-  const picker = usePicker((date) => onChange(setRosterStartDate(roster, date)));
+  const { scrollToView } = useAlarmForm();
+  const rowRef = useRef<ViewInstance>(null);
+  const picker = usePicker((date) => {
+    onChange(setRosterStartDate(roster, date));
+    // Brings the calendar below this row into view, where a wrong date is obvious.
+    scrollToView(rowRef.current);
+  });
   const { presetId, startDate } = roster;
   const startsOn = presetId === null ? 'custom' : ROSTER_PRESETS[presetId].startsOn;
 
   return (
-    <FieldRow>
+    <FieldRow ref={rowRef}>
       <ListRow
         title={TITLES[startsOn]}
+        subtitle={startsOn !== 'rdo' && startDate > today ? 'The cycle runs before this too' : undefined}
         value={formatDate(startDate, today)}
         valueColor="text"
         hasChevron
