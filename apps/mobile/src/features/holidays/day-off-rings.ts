@@ -11,9 +11,9 @@ export type DayOffRing = { alarm: Alarm; date: LocalDate; time: LocalTime };
 
 /** Rules out most alarms without a lookup for each date of the range. */
 function canRingInRange(alarm: Alarm, { startDate, endDate }: DateRange): boolean {
-  return (
-    getDayOffMode(alarm) !== 'skip' || Object.keys(alarm.overrides).some((date) => date >= startDate && date <= endDate)
-  );
+  const isInRange = (date: LocalDate | null): boolean => date !== null && date >= startDate && date <= endDate;
+  if (Object.keys(alarm.overrides).some(isInRange)) return true;
+  return getDayOffMode(alarm) !== 'skip' && (alarm.repeat !== 'once' || isInRange(alarm.onceDate));
 }
 
 function findFirstRing(status: AlarmStatus, calendar: WorkCalendar, now: LocalDateTime): DayOffRing | null {
