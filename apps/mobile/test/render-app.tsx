@@ -3,7 +3,8 @@ import path from 'node:path';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
-import { AppState } from 'react-native';
+import { AppState, StyleSheet, type LayoutRectangle } from 'react-native';
+import type { TestInstance } from 'test-renderer';
 
 import type { LocalDateTime } from '@/domain/local-time';
 import { AppProviders } from '@/shell/app-providers';
@@ -14,18 +15,31 @@ import { fakePickers } from './fakes/fake-pickers';
 const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
 /** Tall enough for a virtualised list to render the rows that a test looks for. */
 const LIST_LAYOUT = { x: 0, y: 0, width: 390, height: 4000 };
+const ROW_LAYOUT = { x: 0, y: 0, width: 390, height: 74 };
 
-const measuredLists = new WeakSet<object>();
+const measuredElements = new WeakSet<TestInstance>();
 
-/** Runs pending promises and animations, and gives each new scroll view the layout event that LegendList awaits. */
+function isScrollView({ type }: TestInstance) {
+  return type === 'RCTScrollView';
+}
+
+function isListRow({ props }: TestInstance) {
+  return props.onLayout !== undefined && StyleSheet.flatten(props.style)?.position === 'absolute';
+}
+
+async function emitFirstLayout(isTarget: (element: TestInstance) => boolean, layout: LayoutRectangle) {
+  const elements = screen.container.queryAll((element) => isTarget(element) && !measuredElements.has(element));
+  if (elements.length === 0) return;
+  elements.forEach((element) => measuredElements.add(element));
+  await act(() => elements.forEach((element) => element.props.onLayout?.({ nativeEvent: { layout } })));
+  await act(() => jest.advanceTimersByTimeAsync(500));
+}
+
+/** Runs pending promises and animations. LegendList needs layout events to render rows and to accept presses. */
 export async function flushUpdates() {
   await act(() => jest.advanceTimersByTimeAsync(500));
-  const lists = screen.container.queryAll((element) => element.type === 'RCTScrollView' && !measuredLists.has(element));
-  for (const list of lists) {
-    measuredLists.add(list);
-    await act(() => list.props.onLayout?.({ nativeEvent: { layout: LIST_LAYOUT } }));
-  }
-  if (lists.length > 0) await act(() => jest.advanceTimersByTimeAsync(500));
+  await emitFirstLayout(isScrollView, LIST_LAYOUT);
+  await emitFirstLayout(isListRow, ROW_LAYOUT);
 }
 
 /** Presses the control with `role` and accessible `name`, then flushes updates. */
