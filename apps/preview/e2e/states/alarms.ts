@@ -43,7 +43,7 @@ export const states: PreviewState[] = [
     now: '2027-03-25T20:15',
     alarms: [
       ...WORK_AND_PARKRUN,
-      { label: 'Drop the kids at before-school care 🚗', time: '07:00', repeat: 'custom', days: [1, 2, 4, 5] },
+      { label: 'Drop the kids at before-school care', time: '07:00', repeat: 'custom', days: [1, 2, 4, 5] },
       { time: '12:30', repeat: 'weekdays' },
       { label: 'Tablets', time: '22:45', repeat: 'daily', holidayMode: 'ring' },
     ],
