@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, router, Stack, ThemeProvider, usePathname } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, usePathname, useRouter } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { atom, useAtomValue } from 'jotai';
@@ -22,12 +22,13 @@ const showsRingingRouteAtom = atom(
 
 /** Pushes the ringing route, which keeps an open editor and its draft underneath. Ends the splash screen. */
 function RingingNavigation(): null {
+  const router = useRouter();
   const showsRingingRoute = useAtomValue(showsRingingRouteAtom);
   const isRingingRouteOpen = usePathname() === '/ringing';
   useEffect(() => {
     if (showsRingingRoute && !isRingingRouteOpen) router.navigate('/ringing');
     else hideSplashScreen();
-  }, [showsRingingRoute, isRingingRouteOpen]);
+  }, [showsRingingRoute, isRingingRouteOpen, router]);
   return null;
 }
 
