@@ -1,8 +1,8 @@
+import { atom } from 'jotai';
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClockCheck from 'lucide-react-native/icons/alarm-clock-check';
 import Bell from 'lucide-react-native/icons/bell';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { atom } from 'jotai';
 
 import type { PermissionName, PermissionStatus } from '@/domain/scheduler-state';
 import type { AlarmScheduler } from '@/services/alarm-scheduler';

@@ -8,6 +8,7 @@ import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
+import { useIsLargeFont } from '@/ui/use-is-large-font';
 
 type StatusRowProps = {
   icon: LucideIcon;
@@ -21,6 +22,7 @@ type StatusRowProps = {
 
 /** A row for one requirement of the phone: either met, or with the button that fixes it. */
 export function StatusRow({ okLabel, action, ...content }: StatusRowProps): ReactElement {
+  const isLargeFont = useIsLargeFont();
   const control = action ? (
     <Button size="small" variant="destructive" aria-label={`${action.label} ${content.title}`} {...action} />
   ) : (
@@ -31,9 +33,15 @@ export function StatusRow({ okLabel, action, ...content }: StatusRowProps): Reac
       </Text>
     </View>
   );
-  return <ListRow {...content} control={control} />;
+  if (!isLargeFont) return <ListRow {...content} control={control} />;
+  return (
+    <ListRow {...content}>
+      <View style={styles.stackedControl}>{control}</View>
+    </ListRow>
+  );
 }
 
 const styles = StyleSheet.create({
+  stackedControl: { alignItems: 'flex-start' },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
 });

@@ -22,7 +22,13 @@ export function CityPicker({ onDone, onSearchStart }: CityPickerProps): ReactEle
   const store = useStore();
   const [cities] = useState(() => loadCities(store));
   const [query, setQuery] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const choice = useCityChoice(cities, onDone);
+
+  function updateSearchFocus(isFocused: boolean): void {
+    setIsSearchFocused(isFocused);
+    if (isFocused) onSearchStart?.();
+  }
 
   function selectCity(city: City): void {
     playHaptic('selection');
@@ -37,11 +43,12 @@ export function CityPicker({ onDone, onSearchStart }: CityPickerProps): ReactEle
           label="Search cities and towns"
           value={query}
           onChangeText={setQuery}
-          onFocusChange={(isFocused) => isFocused && onSearchStart?.()}
+          onFocusChange={updateSearchFocus}
         />
       </View>
       <CityList cities={cities} query={query} selectedCityId={choice.city?.id ?? null} onSelect={selectCity} />
-      <CityPickerFooter choice={choice} onDone={onDone} />
+      {/* The results get the space above the keyboard; selecting one closes it. */}
+      {!isSearchFocused && <CityPickerFooter choice={choice} onDone={onDone} />}
     </>
   );
 }

@@ -7,17 +7,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Sunrise } from '@/ui/sunrise';
 import { sunriseTextInsets } from '@/ui/sunrise-tokens';
 import { Text } from '@/ui/text';
-import { radii, spacing } from '@/ui/tokens';
+import { radii, sizes, spacing } from '@/ui/tokens';
 import { useIsLargeFont } from '@/ui/use-is-large-font';
 
 const MIN_WINDOW_HEIGHT = 700;
 const HEIGHT_BELOW_STATUS_BAR = 206;
 const HILLS_HEIGHT = 48;
 
-/** Returns false on a small or landscape screen and at a large font scale, where the content needs the space. */
+/** Returns false if the content needs the height, or if the hero would not span the status bar. */
 export function useHasRoomForHero(): boolean {
   const isLargeFont = useIsLargeFont();
-  return useWindowDimensions().height >= MIN_WINDOW_HEIGHT && !isLargeFont;
+  const { width, height } = useWindowDimensions();
+  return height >= MIN_WINDOW_HEIGHT && width <= sizes.maxContentWidth && !isLargeFont;
 }
 
 /** A heading on the sunrise. It extends behind the status bar, so its `Screen` omits the top edge. */

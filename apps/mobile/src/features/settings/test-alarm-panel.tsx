@@ -24,7 +24,7 @@ function Countdown({ remainingSeconds }: { remainingSeconds: number }): ReactEle
       <View style={styles.countdownTexts}>
         <Text weight="semibold">Lock your phone now</Text>
         <Text variant="secondary" color="textSecondary">
-          The test alarm is about to ring.
+          It’s about to ring.
         </Text>
       </View>
     </View>
