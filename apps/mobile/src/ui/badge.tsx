@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Text } from './text';
 import { useTheme } from './theme';
 import { radii, spacing, tones, type Tone } from './tokens';

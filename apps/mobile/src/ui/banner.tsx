@@ -5,6 +5,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';

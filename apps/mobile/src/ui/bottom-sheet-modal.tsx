@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { BottomSheet, type BottomSheetProps } from './bottom-sheet';
 import { OverlayModal } from './overlay-modal';
 

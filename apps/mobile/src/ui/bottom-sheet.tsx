@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { IconButton } from './icon-button';
 import { KeyboardAvoidingContainer } from './keyboard-avoiding-container';
 import { Scrim } from './scrim';

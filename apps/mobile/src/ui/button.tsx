@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
+
 import { Icon } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import Animated, { interpolate, interpolateColor, useAnimatedStyle } from 'react-native-reanimated';
+
 import { playHaptic } from './haptics';
 import { Pressable } from './pressable';
 import { Text } from './text';

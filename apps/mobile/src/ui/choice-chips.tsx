@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Chip, type ChipOption } from './chip';
 import { ChipGrid } from './chip-grid';
 import { useIsLargeFont } from './use-is-large-font';

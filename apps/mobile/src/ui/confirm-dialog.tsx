@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+
 import { Button } from './button';
 import { playHaptic } from './haptics';
 import { OverlayModal } from './overlay-modal';

@@ -1,4 +1,5 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
+
 import { Button } from './button';
 import { ChoiceChips } from './choice-chips';
 import { ListRow } from './list-row';

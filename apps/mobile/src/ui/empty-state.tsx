@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Button } from './button';
 import { Sunrise } from './sunrise';
 import { Text } from './text';

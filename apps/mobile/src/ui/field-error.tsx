@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Icon } from './icon';
 import { Text } from './text';
 import { spacing } from './tokens';

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Icon } from './icon';
 import { Pressable } from './pressable';
 import { useTheme } from './theme';

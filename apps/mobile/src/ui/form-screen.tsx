@@ -1,5 +1,6 @@
 import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+
 import { KeyboardAvoidingContainer } from './keyboard-avoiding-container';
 import { Screen } from './screen';
 import { spacing } from './tokens';

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Icon } from './icon';
 import { Pressable } from './pressable';
 import { getRowShape, type RowPosition } from './row-position';

@@ -1,4 +1,5 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
+
 import { BottomSheetModal } from './bottom-sheet-modal';
 import { Button } from './button';
 import { ConfirmDialog } from './confirm-dialog';

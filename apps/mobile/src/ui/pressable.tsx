@@ -6,6 +6,7 @@ import {
   type PressableProps as NativePressableProps,
   type ViewProps,
 } from 'react-native';
+
 import { useTheme } from './theme';
 import { DISABLED_OPACITY, sizes } from './tokens';
 

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { radii, spacing } from './tokens';
 
 /** Joins `ListRow` and `RowPanel` children into one rounded group. */

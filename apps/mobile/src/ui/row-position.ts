@@ -1,4 +1,5 @@
 import type { ViewStyle } from 'react-native';
+
 import { radii, spacing } from './tokens';
 
 export type RowPosition = 'first' | 'middle' | 'last' | 'only';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { useTheme } from './theme';
 
 /** Dims the screen behind an overlay. It takes no focus: keyboards and screen readers use the overlay's own button. */

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { useTheme } from './theme';

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Text } from './text';
 import { spacing } from './tokens';
 

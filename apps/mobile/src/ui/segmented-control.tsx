@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Chip, SELECTED_CHIP_RADIUS, type ChipOption } from './chip';
 import { ChoiceChips } from './choice-chips';
 import { radii } from './tokens';

@@ -8,6 +8,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+
 import { motion, radii } from './tokens';
 
 const PULSE_SCALE = 1.12;

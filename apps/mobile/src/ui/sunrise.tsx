@@ -1,6 +1,7 @@
 import { useId, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+
 import { SunriseHalo } from './sunrise-halo';
 import { sunriseLayouts, sunrisePalettes } from './sunrise-tokens';
 

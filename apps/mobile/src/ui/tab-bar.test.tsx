@@ -3,6 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { renderRouter } from 'expo-router/testing-library';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Settings from 'lucide-react-native/icons/settings';
+
 import { TabBar } from './tab-bar';
 import { Text } from './text';
 

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { TabBarItem, type Tab } from './tab-bar-item';
 import { useTheme } from './theme';
 import { sizes } from './tokens';

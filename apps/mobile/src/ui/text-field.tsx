@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
 import { FieldError } from './field-error';
 import { Text } from './text';
 import { useTheme } from './theme';

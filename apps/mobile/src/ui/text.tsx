@@ -1,5 +1,6 @@
 import { createContext, use, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
 import { useTheme } from './theme';
 import { fontFamilies, typeScale, type ColorRole } from './tokens';
 

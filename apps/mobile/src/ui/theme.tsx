@@ -1,5 +1,6 @@
 import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
+
 import { colorSchemes, type Colors } from './tokens';
 
 type Theme = { isDark: boolean; colors: Colors };

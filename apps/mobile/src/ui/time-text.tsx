@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+
 import { Text } from './text';
 import type { ColorRole } from './tokens';
 

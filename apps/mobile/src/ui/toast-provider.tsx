@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+
 import { Toast, type ToastContent } from './toast';
 
 const MESSAGE_TIMEOUT_MS = 4000;

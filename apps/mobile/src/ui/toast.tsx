@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { Button } from './button';
 import { FLOATING_ACTION_BUTTON_CLEARANCE } from './floating-action-button';
 import { Text } from './text';

@@ -1,4 +1,5 @@
 import { FadeIn, FadeOut, LinearTransition, ReduceMotion } from 'react-native-reanimated';
+
 import { motion } from './tokens';
 
 /** Props for an `Animated.View` that fades in and out. Fades also run with reduced motion. */

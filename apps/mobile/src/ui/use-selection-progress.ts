@@ -1,4 +1,5 @@
 import { useDerivedValue, withSpring, type DerivedValue } from 'react-native-reanimated';
+
 import { motion } from './tokens';
 
 /** Springs between 0 (unselected) and 1 (selected). With reduced motion, Reanimated skips the spring. */

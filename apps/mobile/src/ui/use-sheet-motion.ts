@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
 import { motion } from './tokens';
 
 const CLOSE_DISTANCE_DP = 96;
