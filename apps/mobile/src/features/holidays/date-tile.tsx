@@ -7,8 +7,9 @@ import { getDayOfMonth, getWeekday, type LocalDate } from '@/domain/local-time';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
-import { radii, sizes, spacing, tones } from '@/ui/tokens';
+import { radii, spacing, tones } from '@/ui/tokens';
 
+export const DATE_TILE_WIDTH = 48;
 const MAX_FONT_SCALE = 1.2;
 
 /** A null `date` has not been announced. */
@@ -37,7 +38,7 @@ export function DateTile({ date, isDayOff }: { date: LocalDate | null; isDayOff:
 
 const styles = StyleSheet.create({
   tile: {
-    width: sizes.touchTarget,
+    width: DATE_TILE_WIDTH,
     minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,8 +1,8 @@
 import type { Alarm } from '@/domain/alarm';
 import { buildAlarmPlan } from '@/domain/build-alarm-plan';
 
-import { buildAlarm, buildCalendar } from '../../../test/factories';
 import { listDayOffRings } from './day-off-rings';
+import { buildAlarm, buildCalendar } from '../../../test/factories';
 
 const WORK_WEEK = { startDate: '2027-02-08', endDate: '2027-02-12' };
 

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { addDays } from '@/domain/local-time';
@@ -12,21 +11,10 @@ import { HOLIDAY_FIXTURES } from '../../../test/fakes/holiday-fixtures';
 import { launchApp, prepareApp, pressButton, pressControl, renderApp, runExternally } from '../../../test/render-app';
 
 const CAMPING_TRIP = { name: 'Camping trip', startDate: '2027-02-11', endDate: '2027-02-12' };
-const ROW_LAYOUT = { x: 0, y: 0, width: 390, height: 74 };
 const IGNORE_AUSTRALIA_DAY = 'Ignore Australia Day, Tue 26 Jan';
 
-/** LegendList ignores presses until each row has reported its size. */
-function layOutRows() {
-  const rows = screen.container.queryAll(
-    ({ props }) => props.onLayout !== undefined && StyleSheet.flatten(props.style)?.position === 'absolute',
-  );
-  return runExternally(() => rows.forEach((row) => row.props.onLayout({ nativeEvent: { layout: ROW_LAYOUT } })));
-}
-
-async function renderHolidays(options: TestAppOptions = {}) {
-  const app = await renderApp({ url: '/holidays', alarms: [{}], ...options });
-  await layOutRows();
-  return app;
+function renderHolidays(options: TestAppOptions = {}) {
+  return renderApp({ url: '/holidays', alarms: [{}], ...options });
 }
 
 function getRow(name: string) {
@@ -43,7 +31,7 @@ describe('list', () => {
   test('a holiday row has its date, tier and effect', async () => {
     await renderHolidays();
 
-    expect(getRow('Labour Day')).toHaveAccessibleName('Labour Day, Monday 8 March, State, No alarm');
+    expect(getRow('Labour Day')).toHaveAccessibleName('Labour Day, State, No alarm, Monday 8 March');
   });
 
   test('a holiday row shows a holiday time', async () => {
@@ -81,7 +69,7 @@ describe('list', () => {
 
     await pressControl('switch', IGNORE_AUSTRALIA_DAY);
 
-    expect(getRow('Australia Day')).toHaveAccessibleName(/No alarm, Still off: Regatta Day$/);
+    expect(getRow('Australia Day')).toHaveAccessibleName(/No alarm, Tuesday 26 January, Still off: Regatta Day$/);
   });
 
   test('a holiday row opens its day sheet', async () => {
@@ -95,7 +83,9 @@ describe('list', () => {
   test('a personal range has its badge, effect, end and length', async () => {
     await renderHolidays({ daysOff: [CAMPING_TRIP] });
 
-    expect(getRow('Camping trip')).toHaveAccessibleName(/Mine, No alarm, Until Fri 12 Feb · 2 days$/);
+    expect(getRow('Camping trip')).toHaveAccessibleName(
+      /Mine, No alarm, Thursday 11 February, Until Fri 12 Feb · 2 days$/,
+    );
   });
 
   test('a personal day off opens its editor', async () => {
@@ -137,9 +127,9 @@ describe('advisories', () => {
   const IM_OFF = 'I’m off, Bank Holiday, Mon 2 Aug';
 
   test.each([
-    ['Sydney', 'Bank Holiday', /Rings 6:30 am, For bank staff only\.$/],
-    ['Brisbane', 'Christmas Eve', /Rings 6:30 am, A public holiday from 6 pm only\.$/],
-    ['Melbourne', 'AFL Grand Final Friday', /Rings 6:30 am, This date isn’t confirmed yet\.$/],
+    ['Sydney', 'Bank Holiday', /Rings 6:30 am, Monday 2 August, For bank staff only\.$/],
+    ['Brisbane', 'Christmas Eve', /Rings 6:30 am, Friday 24 December, A public holiday from 6 pm only\.$/],
+    ['Melbourne', 'AFL Grand Final Friday', /Rings 6:30 am, Friday 1 October, This date isn’t confirmed yet\.$/],
   ])('in %s, %s rings and shows its detail', async (cityName, name, expected) => {
     await renderHolidays({ cityName });
 
@@ -151,7 +141,7 @@ describe('advisories', () => {
 
     await pressButton(IM_OFF);
 
-    expect(getRow('Bank Holiday')).toHaveAccessibleName('Bank Holiday, Monday 2 August, Mine, No alarm');
+    expect(getRow('Bank Holiday')).toHaveAccessibleName('Bank Holiday, Mine, No alarm, Monday 2 August');
   });
 
   test('Undo removes that day off', async () => {
@@ -308,11 +298,11 @@ describe('month view', () => {
     expect(screen.getByRole('heading', { name: 'January 2027' })).toBeOnTheScreen();
   });
 
-  test('Today returns to the current month', async () => {
+  test('"Back to today" returns to the current month', async () => {
     await renderMonth();
     await pressButton('Next month');
 
-    await pressButton('Today');
+    await pressButton('Back to today');
 
     expect(screen.getByRole('heading', { name: 'January 2027' })).toBeOnTheScreen();
   });

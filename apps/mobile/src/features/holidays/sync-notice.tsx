@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getLastSyncAt } from '@/domain/settings';
 import { settingsAtom } from '@/store/stored-data';
@@ -33,11 +33,7 @@ export function SyncNotice({ isPageEmpty }: { isPageEmpty: boolean }): ReactElem
   const isNeverSynced = getLastSyncAt(settings) === null;
 
   if (isNeverSynced && isPageEmpty) {
-    return (
-      <View style={styles.emptyState}>
-        <EmptyState variant="dayOff" title={NEVER_SYNCED_TITLE} message={notice.message} action={action} />
-      </View>
-    );
+    return <EmptyState variant="dayOff" title={NEVER_SYNCED_TITLE} message={notice.message} action={action} />;
   }
   return (
     <>
@@ -52,6 +48,5 @@ export function SyncNotice({ isPageEmpty }: { isPageEmpty: boolean }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  emptyState: { paddingTop: spacing.xxxl },
   title: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
 });

@@ -50,7 +50,7 @@ describe('saving', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByRole('button', { name: /^RDO, Tuesday 26 January, Mine/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^RDO, Mine, No alarm, Tuesday 26 January/ })).toBeOnTheScreen();
   });
 
   test('a double tap on Save closes only the editor', async () => {

@@ -13,9 +13,14 @@ import { radii, spacing } from '@/ui/tokens';
 
 import type { DateRange } from '../day-off-rings';
 
+/** Joins the words with no-break spaces, so that a line never ends inside a date. */
+function formatUnbrokenDate(date: LocalDate, today: LocalDate): string {
+  return formatRelativeDate(date, today).replaceAll(' ', '\u00A0');
+}
+
 function describeDates({ startDate, endDate }: DateRange, today: LocalDate): string {
-  const startText = capitalize(formatRelativeDate(startDate, today));
-  return startDate === endDate ? startText : `${startText} to ${formatRelativeDate(endDate, today)}`;
+  const startText = capitalize(formatUnbrokenDate(startDate, today));
+  return startDate === endDate ? startText : `${startText} to ${formatUnbrokenDate(endDate, today)}`;
 }
 
 export function RangeSummary({ range }: { range: DateRange | null }): ReactElement {

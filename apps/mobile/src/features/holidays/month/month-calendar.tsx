@@ -45,18 +45,13 @@ export function MonthCalendar({ monthStart, onMonthChange }: MonthCalendarProps)
         <Text role="heading" aria-live="polite" variant="subheading" style={styles.title}>
           {formatMonth(monthStart)}
         </Text>
-        <View style={styles.paging}>
-          {!isCurrentMonth && (
-            <Button label="Today" size="small" variant="tonal" onPress={() => onMonthChange(currentMonthStart)} />
-          )}
-          <IconButton
-            icon={ChevronLeft}
-            label="Previous month"
-            isDisabled={isCurrentMonth}
-            onPress={() => moveMonth(-1)}
-          />
-          <IconButton icon={ChevronRight} label="Next month" onPress={() => moveMonth(1)} />
-        </View>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous month"
+          isDisabled={isCurrentMonth}
+          onPress={() => moveMonth(-1)}
+        />
+        <IconButton icon={ChevronRight} label="Next month" onPress={() => moveMonth(1)} />
       </View>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <Animated.View style={dragStyle}>
@@ -68,13 +63,22 @@ export function MonthCalendar({ monthStart, onMonthChange }: MonthCalendarProps)
         </Animated.View>
       </GestureDetector>
       <MonthLegend />
+      {!isCurrentMonth && (
+        <Button
+          label="Back to today"
+          size="small"
+          variant="tonal"
+          onPress={() => onMonthChange(currentMonthStart)}
+          style={styles.todayButton}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.sm, borderRadius: radii.card, overflow: 'hidden' },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  title: { flexGrow: 1, paddingLeft: spacing.sm },
-  paging: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, paddingLeft: spacing.sm },
+  todayButton: { alignSelf: 'center' },
 });
