@@ -5,10 +5,20 @@ import { IOSConfig, withInfoPlist, withXcodeProject, type ConfigPlugin } from 'e
 
 const USAGE_DESCRIPTION = 'Lets your alarms ring on time, even in Silent mode or a Focus.';
 const TONE_DIRECTORY = 'modules/alarm-clock/android/src/main/res/raw';
+/** Equals `identifier` in RefillTask.swift. */
+const REFILL_TASK_IDENTIFIER = 'au.workdayalarm.refill';
 
 const withUsageDescription: ConfigPlugin = (config) =>
   withInfoPlist(config, (modConfig) => {
     modConfig.modResults.NSAlarmKitUsageDescription = USAGE_DESCRIPTION;
+    return modConfig;
+  });
+
+/** expo-background-task's plugin enables the `processing` background mode, which this task also needs. */
+const withRefillTask: ConfigPlugin = (config) =>
+  withInfoPlist(config, (modConfig) => {
+    const identifiers = (modConfig.modResults.BGTaskSchedulerPermittedIdentifiers as string[] | undefined) ?? [];
+    modConfig.modResults.BGTaskSchedulerPermittedIdentifiers = [...new Set([...identifiers, REFILL_TASK_IDENTIFIER])];
     return modConfig;
   });
 
@@ -33,6 +43,6 @@ const withTones: ConfigPlugin = (config) =>
   });
 
 /** Configures the iOS app for AlarmKit. The module is linked statically, so its App Intents need no registration. */
-const withIosAlarms: ConfigPlugin = (config) => withTones(withUsageDescription(config));
+const withIosAlarms: ConfigPlugin = (config) => withTones(withRefillTask(withUsageDescription(config)));
 
 export default withIosAlarms;

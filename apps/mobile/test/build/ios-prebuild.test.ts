@@ -21,6 +21,11 @@ afterAll(() => prebuild?.remove());
 const readInfoPlist = () => prebuild.readFile(`${PROJECT_NAME}/Info.plist`);
 const readXcodeProject = () => IOSConfig.XcodeUtils.getPbxproj(prebuild.projectDirectory);
 
+function listPermittedTaskIdentifiers() {
+  const [, items] = readInfoPlist().match(/<key>BGTaskSchedulerPermittedIdentifiers<\/key>\s*<array>(.*?)<\/array>/s)!;
+  return [...items!.matchAll(/<string>(.*?)<\/string>/g)].map(([, identifier]) => identifier);
+}
+
 describe('Info.plist', () => {
   test('has an AlarmKit usage description', () => {
     expect(readInfoPlist()).toMatch(/<key>NSAlarmKitUsageDescription<\/key>\s*<string>\w[^<]+<\/string>/);
@@ -32,6 +37,16 @@ describe('Info.plist', () => {
 
   test('allows the background task', () => {
     expect(readInfoPlist()).toMatch(/<key>UIBackgroundModes<\/key>\s*<array>(?:(?!<\/array>).)*processing/s);
+  });
+
+  test('permits the identifier of the background task', () => {
+    expect(listPermittedTaskIdentifiers()).toContain('com.expo.modules.backgroundtask.processing');
+  });
+
+  test('permits the identifier that RefillTask.swift registers', () => {
+    const source = prebuild.readFile('../modules/alarm-clock/ios/RefillTask.swift');
+
+    expect(listPermittedTaskIdentifiers()).toContain(source.match(/let identifier = "(.+)"/)![1]);
   });
 
   test('asks for neither the location nor the microphone', () => {

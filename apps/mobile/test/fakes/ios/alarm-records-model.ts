@@ -30,8 +30,9 @@ export class AlarmRecordsModel {
     const date = getRingDate(alarm, clock);
     const plannedEpochMs = clock.convertToEpochMs(joinDateTime(date, time));
     const isEarly = plannedEpochMs > clock.getEpochMs() + MS_PER_MINUTE;
-    if (alarm.snoozeCount === 0 && !isEarly) {
-      const epochMs = Math.min(alarm.epochMs ?? plannedEpochMs, clock.getEpochMs());
+    const epochMs = Math.min(alarm.epochMs ?? plannedEpochMs, clock.getEpochMs());
+    const isLatest = epochMs >= (this.lastRings.get(alarmId)?.epochMs ?? 0);
+    if (alarm.snoozeCount === 0 && !isEarly && isLatest) {
       this.lastRings.set(alarmId, { scheduleRevision, date, time, epochMs });
     }
   }

@@ -2,7 +2,6 @@ import isEqual from 'fast-deep-equal';
 
 import type { Clock } from '@/services/clock';
 
-import type { IosPlan, IosSchedule } from '../../../modules/alarm-clock/src/ios-binding';
 import { AlarmRecordsModel } from './alarm-records-model';
 import { MaximumLimitReachedError, type AlarmKitAlarm, type FakeAlarmKit } from './fake-alarm-kit';
 import {
@@ -15,6 +14,7 @@ import {
   MS_PER_MINUTE,
   type SystemAlarm,
 } from './system-alarm-model';
+import type { IosPlan, IosSchedule } from '../../../modules/alarm-clock/src/ios-binding';
 
 const MAX_SNOOZE_MS = 30 * MS_PER_MINUTE;
 
@@ -72,7 +72,9 @@ export class AlarmSchedulerModel {
       epochMs: this.clock.getEpochMs() + alarm.snoozeMinutes * MS_PER_MINUTE,
     };
     const armedAlarms = [...this.records.systemAlarms.values()];
-    const pendingAlarms = armedAlarms.filter((armedAlarm) => getSortKey(armedAlarm) > this.clock.getEpochMs());
+    const pendingAlarms = armedAlarms.filter(
+      (armedAlarm) => getSortKey(armedAlarm) > this.clock.getEpochMs() && getSortKey(armedAlarm) <= getSortKey(snooze),
+    );
     const isRepeatedTap = pendingAlarms.some(
       ({ alarmId, snoozeCount }) => alarmId === snooze.alarmId && snoozeCount === snooze.snoozeCount,
     );
@@ -179,8 +181,9 @@ export class AlarmSchedulerModel {
     if (!plan) return false;
     if (isAlerting || includesAlarm(window, alarm)) return true;
     if (alarm.scheduleRevision !== plan.scheduleRevision) return false;
-    const isAwaitingAlert = isDue(alarm, this.clock) && !this.records.hasRung(alarm, this.clock);
-    if (alarm.snoozeCount > 0 || isAwaitingAlert) return true;
+    if (alarm.snoozeCount > 0) return true;
+    if (this.records.hasRung(alarm, this.clock)) return false;
+    if (isDue(alarm, this.clock)) return true;
     const occurrence = plan.occurrences.find(({ date }) => date === alarm.date);
     return occurrence !== undefined && getOccurrenceEpochMs(occurrence, this.clock) <= this.clock.getEpochMs();
   }

@@ -7,7 +7,7 @@ import type { IosOccurrence, IosPlan, IosSchedule } from '../../../modules/alarm
 
 export const MS_PER_MINUTE = 60_000;
 
-export type SystemAlarm = Omit<IosPlan, 'weeklyRules' | 'occurrences'> & {
+export type SystemAlarm = Omit<IosPlan, 'weeklyRules' | 'occurrences' | 'pastOccurrences'> & {
   snoozeCount: number;
   time: string;
   weekdays: number[];
@@ -50,7 +50,7 @@ export function listFixedAlarms(schedule: IosSchedule, lastRings: Map<string, La
   const alarms = schedule.plans.flatMap((plan) => {
     const lastRing = lastRings.get(plan.alarmId);
     const lastRingDate = lastRing?.scheduleRevision === plan.scheduleRevision ? lastRing.date : '';
-    return plan.occurrences
+    return [...plan.pastOccurrences, ...plan.occurrences]
       .filter((occurrence) => occurrence.date > lastRingDate)
       .map((occurrence) => buildAlarm(plan, { ...occurrence, epochMs: getOccurrenceEpochMs(occurrence, clock) }));
   });

@@ -14,7 +14,6 @@ import type {
 import type { AlarmScheduler } from '@/services/alarm-scheduler';
 import type { Clock } from '@/services/clock';
 
-import type { IosAuthorization, IosBinding } from '../../../../modules/alarm-clock/src/ios-binding';
 import { buildSchedule } from './build-schedule';
 import { buildSchedulerState } from './build-scheduler-state';
 import { getNextPlanState } from './next-plan-state';
@@ -22,6 +21,7 @@ import type { PlanState } from './plan-state';
 import { MIN_LEAD_MS } from './ring-instants';
 import { selectNotifications } from './select-notifications';
 import { listActiveAlarms, parseSnapshot, type Snapshot } from './snapshot';
+import type { IosAuthorization, IosBinding } from '../../../../modules/alarm-clock/src/ios-binding';
 
 const PERMISSION_STATUSES: Record<IosAuthorization, PermissionStatus> = {
   authorized: 'granted',

@@ -165,6 +165,19 @@ describe('at the alarm limit', () => {
   });
 });
 
+test('an alert left unanswered since yesterday does not make a stopped ring overdue', async () => {
+  const plan = buildWorkPlan({ cycleTimes: ['06:30'], dateExceptions: {} });
+  const phone = await armPhone([plan]);
+  phone.clock.advanceTo('2027-01-26T06:30');
+  phone.binding.model.stopAlarm(phone.listAlerting()[1]!.id);
+  phone.clock.advanceTo('2027-01-26T06:40');
+
+  await phone.openApp([plan]);
+  phone.runUntil('2027-01-26T12:00');
+
+  expect(phone.alarmKit.alertLog).toEqual(['2027-01-25T06:30 Work', '2027-01-26T06:30 Work']);
+});
+
 test('armedUntilDate is null below the alarm limit', async () => {
   const phone = await armPhone();
 

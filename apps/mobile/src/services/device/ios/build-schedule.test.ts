@@ -1,9 +1,10 @@
 import type { AlarmPlan } from '@/domain/alarm-plan';
+import { listDates } from '@/domain/local-time';
 
-import { FakeClock } from '../../../../test/fakes/fake-clock';
-import { buildOncePlan, buildWorkPlan } from '../../../../test/fakes/ios/fake-iphone';
 import { buildSchedule } from './build-schedule';
 import { getNextPlanState } from './next-plan-state';
+import { FakeClock } from '../../../../test/fakes/fake-clock';
+import { buildOncePlan, buildWorkPlan } from '../../../../test/fakes/ios/fake-iphone';
 
 function expandPlans(plans: AlarmPlan[]) {
   const clock = new FakeClock({ now: '2027-01-25T05:00' });
@@ -15,6 +16,12 @@ const expandPlan = (plan: AlarmPlan) => expandPlans([plan]).plans[0]!;
 
 test('a plan is expanded for 400 days', () => {
   expect(expandPlan(buildWorkPlan({ cycleTimes: ['06:30'], dateExceptions: {} })).occurrences).toHaveLength(400);
+});
+
+test('the rings of the last 60 days are kept apart from the upcoming ones', () => {
+  const { pastOccurrences } = expandPlan(buildWorkPlan({ cycleTimes: ['06:30'], dateExceptions: {} }));
+
+  expect(pastOccurrences.map(({ date }) => date)).toEqual(listDates('2026-11-26', 60));
 });
 
 test('the first ring beyond the expansion is named for the warning', () => {

@@ -12,16 +12,18 @@ import { getNextRing } from '@/domain/next-ring';
 import { DEFAULT_TONE_ID } from '@/domain/tones';
 import type { Clock } from '@/services/clock';
 
-import type { IosOccurrence, IosPlan, IosSchedule } from '../../../../modules/alarm-clock/src/ios-binding';
 import type { PlanEntry, PlanState, TestRing } from './plan-state';
 import { getPlannedEpochMs } from './ring-instants';
 import { removeUnpairedSurrogates } from './unpaired-surrogates';
 import { listWeeklyRules } from './weekly-rules';
+import type { IosOccurrence, IosPlan, IosSchedule } from '../../../../modules/alarm-clock/src/ios-binding';
 
 export const TEST_ALARM_ID = 'test-alarm';
 export const TEST_ALARM_LABEL = 'Test alarm';
 
 const EXPANSION_DAY_COUNT = 400;
+/** Swift can re-arm by itself after the clock is set back by up to this many days. */
+const PAST_DAY_COUNT = 60;
 /** Apple publishes no alarm limit. Developers report 64, and this leaves room for weekly alarms and snoozes. */
 const MIN_WINDOW_SIZE = 50;
 const MIN_WINDOW_DAY_COUNT = 14;
@@ -45,19 +47,20 @@ function buildOccurrence(plan: AlarmPlan, { date, time, reason }: Ring): IosOccu
   return reason === null ? { date, time } : { date, time, title: formatTitle(plan.label, reason) };
 }
 
-/** Returns the rings of `plan` on `dates`, which are consecutive and start today. */
+/** Returns the rings of `plan` on `dates`, which are consecutive and start `PAST_DAY_COUNT` days before `today`. */
 function listRings(plan: AlarmPlan, today: LocalDate, dates: LocalDate[]): Ring[] {
-  const todayOffset = countDaysBetween(plan.cycleStartDate, today);
-  return dates.map((date, index) => getRingOnDate(plan, date, todayOffset + index)).filter((ring) => ring !== null);
+  const firstOffset = countDaysBetween(plan.cycleStartDate, today) - PAST_DAY_COUNT;
+  return dates.map((date, index) => getRingOnDate(plan, date, firstOffset + index)).filter((ring) => ring !== null);
 }
 
 function buildPlan({ plan, pendingRing }: PlanEntry, today: LocalDate, dates: LocalDate[], clock: Clock): IosPlan {
-  const isUpcoming = (ring: Ring): boolean => ring.date > today || getPlannedEpochMs(ring, clock) > clock.getEpochMs();
+  const isUpcoming = (ring: Ring): boolean =>
+    ring.date === today ? getPlannedEpochMs(ring, clock) > clock.getEpochMs() : ring.date > today;
   const weeklyRules = listWeeklyRules(plan, today);
-  const rings = weeklyRules.length > 0 ? [] : listRings(plan, today, dates);
-  const occurrences = rings
-    .filter((ring) => isUpcoming(ring) && ring.date !== pendingRing?.date)
-    .map((ring) => buildOccurrence(plan, ring));
+  const rings =
+    weeklyRules.length > 0 ? [] : listRings(plan, today, dates).filter((ring) => ring.date !== pendingRing?.date);
+  const pastOccurrences = rings.filter((ring) => !isUpcoming(ring)).map((ring) => buildOccurrence(plan, ring));
+  const occurrences = rings.filter(isUpcoming).map((ring) => buildOccurrence(plan, ring));
   // The pending ring may be overdue, pinned, or beyond `dates`.
   if (pendingRing) {
     occurrences.unshift({ ...buildOccurrence(plan, pendingRing), epochMs: pendingRing.pinnedEpochMs ?? undefined });
@@ -72,6 +75,7 @@ function buildPlan({ plan, pendingRing }: PlanEntry, today: LocalDate, dates: Lo
     maxSnoozeCount: plan.maxSnoozeCount,
     weeklyRules,
     occurrences,
+    pastOccurrences,
   };
 }
 
@@ -86,6 +90,7 @@ function buildTestPlan(testRing: TestRing): IosPlan {
     maxSnoozeCount: 0,
     weeklyRules: [],
     occurrences: [testRing],
+    pastOccurrences: [],
   };
 }
 
@@ -107,7 +112,7 @@ function getFirstOmittedDateTime(entries: PlanEntry[], today: LocalDate): LocalD
 
 export function buildSchedule(planState: PlanState, clock: Clock): IosSchedule {
   const today = getDatePart(clock.getLocalDateTime());
-  const dates = listDates(today, EXPANSION_DAY_COUNT);
+  const dates = listDates(addDays(today, -PAST_DAY_COUNT), PAST_DAY_COUNT + EXPANSION_DAY_COUNT);
   const plans = planState.entries.map((entry) => buildPlan(entry, today, dates, clock));
   if (planState.testRing) plans.push(buildTestPlan(planState.testRing));
 

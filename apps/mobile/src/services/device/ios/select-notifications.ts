@@ -1,9 +1,9 @@
 import type { LocalDateTime } from '@/domain/local-time';
 import type { ScheduledNotification } from '@/domain/scheduler-state';
 
-import type { IosNotifications } from '../../../../modules/alarm-clock/src/ios-binding';
 import { WINDOW_WARNING } from './build-schedule';
 import { removeUnpairedSurrogates } from './unpaired-surrogates';
+import type { IosNotifications } from '../../../../modules/alarm-clock/src/ios-binding';
 
 const SYSTEM_PENDING_LIMIT = 64;
 const MAX_PENDING_COUNT = SYSTEM_PENDING_LIMIT - WINDOW_WARNING.leadMinutes.length;

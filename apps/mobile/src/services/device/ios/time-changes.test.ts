@@ -69,6 +69,28 @@ describe('a time zone change', () => {
     expect(phone.alarmKit.alertLog).toEqual(['2027-02-09T07:30 Work']);
   });
 
+  test('past the ring time rings once although the re-arm could not cancel the earlier alarm', async () => {
+    const phone = await armPhone('2027-02-09T05:45', 'Australia/Brisbane');
+    phone.clock.setTimeZone('Australia/Sydney');
+    phone.alarmKit.remainingScheduleCount = 1;
+    await expect(phone.openApp([buildWorkPlan()])).rejects.toThrow('unavailable');
+    phone.alarmKit.remainingScheduleCount = Infinity;
+
+    phone.runUntil('2027-02-09T12:00');
+
+    expect(phone.alarmKit.alertLog).toEqual(['2027-02-09T06:45 Work']);
+  });
+
+  test('eastward the evening before rings on time after the refill task', async () => {
+    const phone = await armPhone('2027-02-08T18:00', 'Australia/Perth');
+    phone.clock.setTimeZone('Australia/Sydney');
+
+    phone.binding.model.refillWindow();
+    phone.runUntil('2027-02-09T12:00');
+
+    expect(phone.alarmKit.alertLog).toEqual(['2027-02-09T06:30 Work']);
+  });
+
   test('westward after a dismissal does not ring again that day', async () => {
     const phone = await armPhone('2027-02-09T06:00', 'Australia/Sydney');
     phone.runUntil('2027-02-09T06:40');
