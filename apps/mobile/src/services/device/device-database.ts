@@ -8,7 +8,7 @@ const DATABASE_FILE_NAME = 'workday-alarm.db';
 
 export function openDeviceDatabase(): Database {
   const connection = openDatabaseSync(DATABASE_FILE_NAME);
-  // SQLite enforces foreign keys only on a connection that asks for it.
-  connection.execSync('PRAGMA foreign_keys = ON');
+  // Commits run on the JavaScript thread, and a write-ahead log needs one disk sync for each instead of several.
+  connection.execSync('PRAGMA journal_mode = WAL');
   return drizzle(connection);
 }
