@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import type { Scenario } from '../../src/device/scenario';
 import type { Preview } from '../support/preview';
 import type { PreviewState } from '../support/state-catalogue';
@@ -30,13 +32,16 @@ export const states: PreviewState[] = [
   { name: 'city-first-run', enter: (preview) => preview.openRoute('/welcome', { city: null }) },
   {
     name: 'city-selected',
-    enter: (preview) => preview.openRoute('/welcome', { city: 'Brisbane', isOnboarded: false }),
+    async enter(preview) {
+      await preview.openRoute('/welcome', { city: null });
+      await preview.page.getByRole('radio', { name: /^Sydney/ }).click();
+    },
   },
   {
     name: 'city-from-settings',
     async enter(preview) {
       await preview.openRoute('/city');
-      await preview.page.getByRole('radio', { name: /^Melbourne/, checked: true }).waitFor();
+      await expect(preview.page.getByRole('radio', { name: /^Melbourne/, checked: true })).toBeInViewport();
     },
   },
   {
@@ -52,6 +57,18 @@ export const states: PreviewState[] = [
     async enter(preview) {
       await searchCities(preview, 'Strathpine');
       await preview.page.getByRole('radio', { name: /^Moreton Bay/ }).click();
+    },
+  },
+  {
+    name: 'city-search-after-scrolling',
+    async enter(preview) {
+      await preview.openRoute('/welcome', { city: null });
+      await preview.page.getByRole('radio', { name: /^Sydney/ }).hover();
+      await preview.page.mouse.wheel(0, 1500);
+      await preview.waitUntilIdle();
+      await preview.page.getByLabel('Search cities and towns').fill('qld');
+      await expect(preview.page.getByRole('radio', { name: /^Brisbane/ })).toBeInViewport();
+      await expect(preview.page.getByLabel('Search cities and towns')).toBeFocused();
     },
   },
   {

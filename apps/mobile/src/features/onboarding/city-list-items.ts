@@ -27,7 +27,7 @@ function buildSection(title: string, matches: CityMatch[]): CityListItem[] {
 }
 
 /** Groups `matches` by state. The states are in the order of their first match. */
-export function buildStateSections(matches: CityMatch[]): CityListItem[] {
+function buildStateSections(matches: CityMatch[]): CityListItem[] {
   const stateCodes = [...new Set(matches.map(({ city }) => city.stateCode))];
   return stateCodes.flatMap((stateCode) =>
     buildSection(
@@ -35,6 +35,13 @@ export function buildStateSections(matches: CityMatch[]): CityListItem[] {
       matches.filter(({ city }) => city.stateCode === stateCode),
     ),
   );
+}
+
+/** Lists the city `pinnedCityId` first, so that it is visible without scrolling, and the others by state. */
+export function buildSections(matches: CityMatch[], pinnedCityId: string | null): CityListItem[] {
+  const pinnedMatch = matches.find(({ city }) => city.id === pinnedCityId);
+  const stateSections = buildStateSections(matches.filter((match) => match !== pinnedMatch));
+  return pinnedMatch ? [...buildSection('Current city', [pinnedMatch]), ...stateSections] : stateSections;
 }
 
 /** Lists the "Elsewhere in <state>" entries, for a search without a match. */

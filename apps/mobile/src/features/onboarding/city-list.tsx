@@ -1,7 +1,7 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { City } from '@workday-alarm/holiday-api';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { buildCityIndex, searchCities } from '@/domain/city-search';
 import { ListRow } from '@/ui/list-row';
@@ -10,7 +10,7 @@ import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 
-import { buildElsewhereSection, buildStateSections, type CityListItem } from './city-list-items';
+import { buildElsewhereSection, buildSections, type CityListItem } from './city-list-items';
 
 const ESTIMATED_ROW_HEIGHT = 56;
 const NO_MATCH_TITLE = 'We don’t list that town';
@@ -22,9 +22,9 @@ type CityListProps = {
   onSelect: (city: City) => void;
 };
 
-/** With the keyboard open, the first tap selects a city and a drag closes the keyboard. */
+/** With the keyboard open, the first tap selects a city instead of only closing the keyboard. */
 function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
-  return <ScrollView {...props} keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" />;
+  return <ScrollView {...props} keyboardShouldPersistTaps="handled" />;
 }
 
 function NoMatchMessage(): ReactElement {
@@ -38,16 +38,18 @@ function NoMatchMessage(): ReactElement {
 }
 
 export function CityList({ cities, query, selectedCityId, onSelect }: CityListProps): ReactElement {
+  const [initialCityId] = useState(selectedCityId);
   const index = useMemo(() => buildCityIndex(cities), [cities]);
-  const matchingItems = useMemo(() => buildStateSections(searchCities(index, query)), [index, query]);
-  const hasMatch = matchingItems.length > 0;
-  const items = hasMatch ? matchingItems : buildElsewhereSection(cities);
-  const selectedIndex = items.findIndex(({ key }) => key === selectedCityId);
-  const listRef = useRef<LegendListRef>(null);
+  const matches = useMemo(() => searchCities(index, query), [index, query]);
+  const hasMatch = matches.length > 0;
+  const pinnedCityId = query === '' ? initialCityId : null;
+  const items = useMemo(
+    () => (hasMatch ? buildSections(matches, pinnedCityId) : buildElsewhereSection(cities)),
+    [cities, hasMatch, matches, pinnedCityId],
+  );
 
-  useEffect(() => {
-    if (query !== '') void listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+  const listRef = useRef<LegendListRef>(null);
+  useEffect(() => void listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   function renderItem({ item }: { item: CityListItem }): ReactElement {
     if (item.type === 'heading') return <SectionHeading title={item.title} />;
@@ -73,9 +75,9 @@ export function CityList({ cities, query, selectedCityId, onSelect }: CityListPr
       renderItem={renderItem}
       recycleItems
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      initialScrollIndex={selectedIndex > 0 ? selectedIndex - 1 : undefined}
       ListHeaderComponent={hasMatch ? null : <NoMatchMessage />}
       renderScrollComponent={renderScrollView}
+      onScrollBeginDrag={Keyboard.dismiss}
       style={styles.list}
       contentContainerStyle={styles.content}
     />

@@ -140,10 +140,10 @@ describe('a failed download', () => {
 });
 
 describe('from Settings', () => {
-  test('the current city is selected', async () => {
+  test('the current city is first and selected', async () => {
     await renderCityPickerFromSettings();
 
-    expect(screen.getByRole('radio', { name: /^Melbourne/ })).toBeChecked();
+    expect(screen.getByRole('radio', { name: /^Melbourne/, checked: true })).toBe(screen.getAllByRole('radio')[0]);
   });
 
   test('a new city is shown back in Settings', async () => {

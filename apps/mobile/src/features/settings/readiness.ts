@@ -2,9 +2,9 @@ import type { Holiday } from '@workday-alarm/holiday-api';
 
 import { formatCount } from '@/domain/format';
 import { listCoveredYears } from '@/domain/holiday-coverage';
+import type { LocalDateTime } from '@/domain/local-time';
 import type { Diagnostics, PermissionName } from '@/domain/scheduler-state';
 import { getLastSyncAt, isSyncOlderThan, STALE_AFTER_DAY_COUNT, type Settings } from '@/domain/settings';
-import type { LocalDateTime } from '@/domain/local-time';
 
 export type HolidayCoverage = { isProblem: boolean; description: string };
 
@@ -31,7 +31,7 @@ export function getHolidayCoverage(
 ): HolidayCoverage {
   const lastYear = listCoveredYears(holidays).at(-1);
   if (getLastSyncAt(settings) === null || lastYear === undefined) {
-    return { isProblem: true, description: 'Holidays not synced, so alarms will ring on them' };
+    return { isProblem: true, description: 'Holidays not synced' };
   }
   if (missingYear !== null) return { isProblem: true, description: `Holiday data missing for ${missingYear}` };
   if (isSyncOlderThan(settings, STALE_AFTER_DAY_COUNT, now)) {
@@ -56,7 +56,7 @@ export function getVerdict(checks: ReadinessChecks): Verdict {
   const problemCount = ringProblemCount + Number(hasHolidayProblem);
   if (problemCount > 0) {
     // Missing holidays cause an extra ring, never silence.
-    const title = ringProblemCount > 0 ? 'It might not wake you' : 'Yes, but maybe on a holiday too';
+    const title = ringProblemCount > 0 ? 'It might not wake you' : 'Yes, but check holidays';
     return { level: 'atRisk', title, summary: `${formatCount(problemCount, 'thing')} to fix` };
   }
   if (diagnostics === 'loading') return { level: 'checking', title: 'Checking…', summary: 'Checking…' };

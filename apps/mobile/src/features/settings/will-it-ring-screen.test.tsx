@@ -49,7 +49,7 @@ describe('the verdict', () => {
   test('is still yes when only the holidays are missing', async () => {
     await renderWillItRing({ isOnline: false });
 
-    expect(getHeading('Yes, but maybe on a holiday too')).toBeOnTheScreen();
+    expect(getHeading('Yes, but check holidays')).toBeOnTheScreen();
   });
 });
 
