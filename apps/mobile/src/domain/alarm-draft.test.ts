@@ -1,4 +1,3 @@
-import { buildAlarm, buildDraft } from '../../test/factories';
 import type { HolidayMode, RepeatMode } from './alarm';
 import {
   convertToDraft,
@@ -11,6 +10,7 @@ import {
 } from './alarm-draft';
 import { createPresetRoster, type RosterPresetId } from './roster';
 import { setRosterLength, toggleRosterDay } from './roster-changes';
+import { buildAlarm, buildDraft } from '../../test/factories';
 
 const TODAY = '2027-01-25';
 const NOW = '2027-01-25T21:40';

@@ -37,7 +37,8 @@ export function getShortWeekdayName(weekday: Weekday): string {
   return getWeekdayName(weekday).slice(0, 3);
 }
 
-function getMonthName(date: LocalDate): string {
+/** "January". */
+export function getMonthName(date: LocalDate): string {
   return MONTH_NAMES[Number(date.slice(5, 7)) - 1] ?? '';
 }
 

@@ -2,7 +2,7 @@ import type { Preview } from '../support/preview';
 import type { PreviewState } from '../support/state-catalogue';
 
 /** Shows a whole roster form in one screenshot. */
-const TALL_VIEWPORT = { width: 390, height: 1500 };
+const TALL_VIEWPORT = { width: 390, height: 1640 };
 
 function pressButton({ page }: Preview, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
@@ -44,8 +44,8 @@ export const states: PreviewState[] = [
       await openNewAlarm(preview, 'Roster', '4 on 4 off');
       await pressButton(preview, 'Add a time');
       await preview.pickTime('22:30');
-      await pressButton(preview, /^Wednesday 27 January/);
-      await pressButton(preview, /^Thursday 28 January/);
+      await pressButton(preview, /^Wednesday, January 27/);
+      await pressButton(preview, /^Thursday, January 28/);
     },
   },
   {
@@ -86,7 +86,7 @@ export const states: PreviewState[] = [
     name: 'alarm-editor-error-no-work-days',
     async enter(preview) {
       await openNewAlarm(preview, 'Roster', '4 on 4 off');
-      for (const day of [25, 26, 27, 28]) await pressButton(preview, new RegExp(`${day} January`));
+      for (const day of [25, 26, 27, 28]) await pressButton(preview, new RegExp(`January ${day},`));
       await saveInvalidDraft(preview, 'Choose at least one work day');
     },
   },
@@ -112,6 +112,8 @@ export const states: PreviewState[] = [
     viewport: { width: 390, height: 520 },
     async enter(preview) {
       await openWorkAlarm(preview);
+      await preview.page.getByLabel('Label').click();
+      await preview.waitUntilIdle();
       await preview.page.getByLabel('Label').fill('Early start');
     },
   },

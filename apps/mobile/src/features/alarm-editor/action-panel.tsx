@@ -5,6 +5,7 @@ import { Button } from '@/ui/button';
 import { RowPanel } from '@/ui/row-panel';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
+import { useIsLargeFont } from '@/ui/use-is-large-font';
 
 type ActionPanelProps = {
   title: string;
@@ -12,8 +13,18 @@ type ActionPanelProps = {
   children: ReactNode;
 };
 
-/** A `RowPanel` with a text button beside its title. */
+/** A `RowPanel` with a text button beside its title, or below it at a large font scale. */
 export function ActionPanel({ title, action, children }: ActionPanelProps): ReactElement {
+  const isLargeFont = useIsLargeFont();
+  if (isLargeFont) {
+    return (
+      <RowPanel title={title}>
+        <Button variant="text" size="small" style={styles.stackedAction} {...action} />
+        {children}
+      </RowPanel>
+    );
+  }
+
   return (
     <RowPanel>
       <View style={styles.header}>
@@ -31,12 +42,11 @@ const styles = StyleSheet.create({
   // The negative margins let the button's 48 dp target use the panel's padding.
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     marginTop: -spacing.md,
     marginRight: -spacing.lg,
     marginBottom: -spacing.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: spacing.md },
+  title: { flex: 1, paddingVertical: spacing.md },
+  stackedAction: { alignSelf: 'flex-start', marginLeft: -spacing.lg },
 });

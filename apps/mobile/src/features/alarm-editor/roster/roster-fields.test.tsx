@@ -48,8 +48,8 @@ test('14 on 7 off from 12 January rings to 25 January, from 2 February, and on G
 test('one picked time is set on several days: two days, two nights, four off', async () => {
   const app = await selectPattern('4 on 4 off');
   await pickValue('Add a time', '17:30');
-  await pressButton(/^Wednesday 13 January/);
-  await pressButton(/^Thursday 14 January/);
+  await pressButton(/^Wednesday, January 13/);
+  await pressButton(/^Thursday, January 14/);
 
   await pressButton('Save');
 
@@ -67,9 +67,9 @@ test('the calendar names each month of the cycle', async () => {
 test('a tap switches a day off in every cycle', async () => {
   await selectPattern('4 on 4 off');
 
-  await pressButton('Tuesday 12 January, 6:30 am');
+  await pressButton('Tuesday, January 12, 6:30 am');
 
-  expect(screen.getByRole('button', { name: 'Wednesday 20 January, off' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Wednesday, January 20, off' })).toBeOnTheScreen();
 });
 
 test('an RDO that moves to a Friday leaves the weekend off', async () => {
@@ -77,7 +77,7 @@ test('an RDO that moves to a Friday leaves the weekend off', async () => {
 
   await pickValue(/^RDO date/, '2027-01-22');
 
-  expect(screen.getByRole('button', { name: 'Saturday 23 January, off' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Saturday, January 23, off' })).toBeOnTheScreen();
 });
 
 test('an RDO on a weekend is pointed out', async () => {
@@ -110,7 +110,7 @@ test.each([
 test('a roster needs a work day', async () => {
   await selectPattern('4 on 4 off');
 
-  for (const day of [11, 12, 13, 14]) await pressButton(new RegExp(`${day} January`));
+  for (const day of [11, 12, 13, 14]) await pressButton(new RegExp(`January ${day},`));
 
   expect(screen.getByRole('alert')).toHaveTextContent('Choose at least one work day');
 });
