@@ -1,6 +1,6 @@
-import basePlan from '../fixtures/base-plan.json';
 import { FakeAlarmScheduler } from './fake-alarm-scheduler';
 import { FakeClock } from './fake-clock';
+import basePlan from '../fixtures/base-plan.json';
 
 // The scheduler rules are tested by fixtures/scheduler-scenarios.test.ts.
 function createScheduler(options = {}) {
