@@ -100,6 +100,7 @@ export const states: PreviewState[] = [
     'City not supported',
   ),
   createListState('holidays-stale', { syncedAt: '2027-01-11T07:02', faults: { network: 'offline' } }, 'No connection'),
+  createListState('holidays-data-missing', { now: '2028-06-20T12:00' }, 'Holiday data missing for 2029'),
   createRefreshState('holidays-refreshing', 'pending', 'Updating…'),
   createRefreshState('holidays-failed', 'serverError', 'Couldn’t refresh'),
   createMonthState('holidays-month', { now: '2027-03-02T21:00', daysOff: [CAMPING_TRIP] }, 0),
