@@ -73,7 +73,7 @@ export function HolidayFields({ draft, onChange }: FieldProps): ReactElement {
           <RowPanel title={title}>{holidayModeControl}</RowPanel>
           <ActionPanel
             title="On my days off"
-            action={{ label: 'Same as holidays', onPress: () => onChange({ ...draft, dayOffMode: null }) }}
+            action={{ label: 'Match holidays', onPress: () => onChange({ ...draft, dayOffMode: null }) }}
           >
             <SegmentedControl
               label="On my days off"

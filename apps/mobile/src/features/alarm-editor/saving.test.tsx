@@ -5,6 +5,7 @@ import { snoozeAlarms } from '@/store/scheduler-commands';
 import { alarmsAtom } from '@/store/stored-data';
 
 import {
+  advanceClockTo,
   confirmPicker,
   enterText,
   flushUpdates,
@@ -166,6 +167,16 @@ describe('closing', () => {
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('Work');
+  });
+
+  test('the changes outlast a ring', async () => {
+    const app = await renderApp({ url: NEW_URL, alarms: [{}] });
+    await enterText('Label', 'Gym');
+    await advanceClockTo(app, '2027-01-27T06:30');
+
+    await pressButton(/^Dismiss/);
+
+    expect(screen.getByLabelText('Label')).toHaveDisplayValue('Gym');
   });
 
   test('Discard closes the editor and stores nothing', async () => {

@@ -134,9 +134,9 @@ describe('holidays and days off', () => {
     expect(screen.getByRole('button', { name: 'Day-off time, 9:00 am' })).toBeOnTheScreen();
   });
 
-  test('Same as holidays makes days off follow the holiday mode again', async () => {
+  test('Match holidays makes days off follow the holiday mode again', async () => {
     const app = await openEditor({ dayOffMode: 'ring' });
-    await pressButton('Same as holidays');
+    await pressButton('Match holidays');
 
     await pressButton('Save');
 

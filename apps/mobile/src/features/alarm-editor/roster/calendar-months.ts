@@ -5,7 +5,7 @@ import type { Roster } from '@/domain/roster';
 export type CalendarMonth = { startDate: LocalDate; endDate: LocalDate };
 
 /** Returns the first date of the cycle that contains `today`, or `startDate` if that is still to come. */
-export function getCycleStartDate({ startDate, days }: Roster, today: LocalDate): LocalDate {
+function getCycleStartDate({ startDate, days }: Roster, today: LocalDate): LocalDate {
   const elapsedDayCount = Math.max(0, countDaysBetween(startDate, today));
   return addDays(startDate, elapsedDayCount - (elapsedDayCount % days.length));
 }
