@@ -1,4 +1,5 @@
 import { drizzle } from 'drizzle-orm/sql-js';
+import { fromUint8Array, toUint8Array } from 'js-base64';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 import type { Database } from '@/db/database';
@@ -13,16 +14,13 @@ const ROW_CHANGE_PATTERN = /^\s*(insert|update|delete)\b/i;
 export async function openBrowserDatabase(faults: Faults): Promise<Database> {
   const sqlJs = await initSqlJs();
   const storedBase64 = localStorage.getItem(STORAGE_KEY);
-  const connection = new sqlJs.Database(storedBase64 === null ? undefined : Uint8Array.fromBase64(storedBase64));
-  connection.run('PRAGMA foreign_keys = ON');
+  const connection = new sqlJs.Database(storedBase64 === null ? undefined : toUint8Array(storedBase64));
 
   let isSaveQueued = false;
 
   function saveDatabase(): void {
     isSaveQueued = false;
-    localStorage.setItem(STORAGE_KEY, connection.export().toBase64());
-    // export() reopens the connection, which resets every pragma.
-    connection.run('PRAGMA foreign_keys = ON');
+    localStorage.setItem(STORAGE_KEY, fromUint8Array(connection.export()));
   }
 
   function handleQuery(query: string): void {
