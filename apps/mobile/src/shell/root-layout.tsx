@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { servicesAtom } from '@/store/app-store';
 import { soundingRingsAtom } from '@/store/scheduler-atoms';
 import { settingsAtom } from '@/store/stored-data';
+import { ShowsModalsContext } from '@/ui/overlay-modal';
 import { useTheme } from '@/ui/theme';
 import { ToastProvider } from '@/ui/toast-provider';
 
@@ -32,9 +33,39 @@ function RingingNavigation(): null {
   return null;
 }
 
+function RootStack(): ReactElement {
+  const isOnboarded = useAtomValue(isOnboardedAtom);
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={isOnboarded} redirectTo="/welcome">
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="alarm/new" />
+        <Stack.Screen name="alarm/[id]" />
+        <Stack.Screen name="day-off/new" />
+        <Stack.Screen name="day-off/[id]" />
+        <Stack.Screen name="city" />
+        <Stack.Screen name="will-it-ring" />
+        <Stack.Screen
+          name="day/[date]"
+          options={{
+            presentation: 'transparentModal',
+            animation: 'fade',
+            contentStyle: { backgroundColor: 'transparent' },
+          }}
+        />
+      </Stack.Protected>
+      <Stack.Protected guard={!isOnboarded} redirectTo="/">
+        <Stack.Screen name="welcome" />
+        <Stack.Screen name="permissions" />
+      </Stack.Protected>
+      <Stack.Screen name="ringing" options={{ animation: 'fade', gestureEnabled: false }} />
+    </Stack>
+  );
+}
+
 export function RootLayout(): ReactElement {
   const { colors, isDark } = useTheme();
-  const isOnboarded = useAtomValue(isOnboardedAtom);
+  const showsRingingRoute = useAtomValue(showsRingingRouteAtom);
   useStoreUpdates();
   useEffect(() => void setBackgroundColorAsync(colors.background), [colors.background]);
 
@@ -44,30 +75,9 @@ export function RootLayout(): ReactElement {
       {/* ExpoRoot's own provider does not measure the insets on every platform. */}
       <SafeAreaProvider>
         <ToastProvider>
-          <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Protected guard={isOnboarded} redirectTo="/welcome">
-              <Stack.Screen name="(tabs)" />
-              <Stack.Screen name="alarm/new" />
-              <Stack.Screen name="alarm/[id]" />
-              <Stack.Screen name="day-off/new" />
-              <Stack.Screen name="day-off/[id]" />
-              <Stack.Screen name="city" />
-              <Stack.Screen name="will-it-ring" />
-              <Stack.Screen
-                name="day/[date]"
-                options={{
-                  presentation: 'transparentModal',
-                  animation: 'fade',
-                  contentStyle: { backgroundColor: 'transparent' },
-                }}
-              />
-            </Stack.Protected>
-            <Stack.Protected guard={!isOnboarded} redirectTo="/">
-              <Stack.Screen name="welcome" />
-              <Stack.Screen name="permissions" />
-            </Stack.Protected>
-            <Stack.Screen name="ringing" options={{ animation: 'fade', gestureEnabled: false }} />
-          </Stack>
+          <ShowsModalsContext value={!showsRingingRoute}>
+            <RootStack />
+          </ShowsModalsContext>
           <RingingNavigation />
         </ToastProvider>
       </SafeAreaProvider>

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import {
   createContext,
   use,
@@ -16,7 +15,6 @@ import type { AlarmDraft } from '@/domain/alarm';
 import type { FieldErrors } from '@/domain/validation';
 import { FieldError } from '@/ui/field-error';
 import { FormScreen } from '@/ui/form-screen';
-import { ShowsModalsContext } from '@/ui/overlay-modal';
 import { spacing } from '@/ui/tokens';
 
 /** The fields to which the controls can give an invalid value, in screen order. */
@@ -47,7 +45,6 @@ type AlarmFormProps = FormState & { header: ReactNode; footer: ReactNode; childr
 
 /** The editor's scrolling layout. It supplies each `FormError` inside it with its message. */
 export function AlarmForm({ errors, invalidSaveCount, header, footer, children }: AlarmFormProps): ReactElement {
-  const isFocused = useIsFocused();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<ViewInstance>(null);
 
@@ -59,13 +56,11 @@ export function AlarmForm({ errors, invalidSaveCount, header, footer, children }
   }, []);
 
   return (
-    <ShowsModalsContext value={isFocused}>
-      <FormScreen header={header} footer={footer} scrollRef={scrollRef}>
-        <View ref={contentRef} collapsable={false} style={styles.content}>
-          <FormContext value={{ errors, invalidSaveCount, scrollToView }}>{children}</FormContext>
-        </View>
-      </FormScreen>
-    </ShowsModalsContext>
+    <FormScreen header={header} footer={footer} scrollRef={scrollRef}>
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        <FormContext value={{ errors, invalidSaveCount, scrollToView }}>{children}</FormContext>
+      </View>
+    </FormScreen>
   );
 }
 
