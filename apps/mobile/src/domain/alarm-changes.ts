@@ -19,7 +19,7 @@ function normalizeDraft(draft: AlarmDraft, now: LocalDateTime): AlarmDraft {
 }
 
 function getScheduleFields({ time, altTime, repeat, days, onceDate, roster }: AlarmDraft): unknown[] {
-  return [time, altTime, repeat, days, onceDate, roster];
+  return [time, altTime, repeat, days, onceDate, roster?.startDate, roster?.days];
 }
 
 function startRevision(alarm: Alarm): Alarm {

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 
-import { usesAltTime, type AlarmDraft } from './alarm';
+import { usesAltTime, type AlarmDraft, type DateOverride } from './alarm';
 import type { Ring } from './alarm-plan';
-import { joinDateTime, type LocalDateTime } from './local-time';
+import { joinDateTime, WEEKDAYS, type LocalDate, type LocalDateTime, type LocalTime } from './local-time';
 import { MAX_ROSTER_DAY_COUNT, MIN_ROSTER_DAY_COUNT } from './roster';
 import { TONES } from './tones';
-import { getFieldErrors, maxCharacterCount, normalizeText, type FieldErrors } from './validation';
+import { dateSchema, getFieldErrors, maxCharacterCount, normalizeText, type FieldErrors } from './validation';
 
 export const MAX_LABEL_LENGTH = 40;
 export const SNOOZE_MINUTES_RANGE = { min: 1, max: 30 };
@@ -16,6 +16,8 @@ function createRangeSchema({ min, max }: { min: number; max: number }, message: 
 }
 
 const timeSchema = v.pipe(v.string('Choose a time'), v.isoTime('Choose a time'));
+
+const weekdaysSchema = v.array(v.picklist(WEEKDAYS, 'Choose a day'));
 
 const commonEntries = {
   time: timeSchema,
@@ -42,6 +44,7 @@ const rosterLengthMessage = `Choose a cycle of ${MIN_ROSTER_DAY_COUNT} to ${MAX_
 
 const rosterSchema = v.object(
   {
+    startDate: dateSchema,
     days: v.pipe(
       v.array(v.object({ isWorkDay: v.boolean(), time: v.nullable(timeSchema) })),
       v.minLength(MIN_ROSTER_DAY_COUNT, rosterLengthMessage),
@@ -52,36 +55,46 @@ const rosterSchema = v.object(
   'Choose a roster',
 );
 
-function getRepeatEntries(draft: AlarmDraft, now: LocalDateTime, activeRing: Ring | null): v.ObjectEntries {
+type UnfinishedRing = Omit<Ring, 'reason'> | null;
+
+function getRepeatEntries(draft: AlarmDraft, now: LocalDateTime, unfinishedRing: UnfinishedRing): v.ObjectEntries {
   switch (draft.repeat) {
     case 'weekdays':
     case 'daily':
       return {};
     case 'weekly':
-      return { days: v.pipe(v.array(v.number()), v.length(1, 'Choose a day')) };
+      return { days: v.pipe(weekdaysSchema, v.length(1, 'Choose a day')) };
     case 'custom':
-      return { days: v.pipe(v.array(v.number()), v.nonEmpty('Choose at least one day')) };
+      return { days: v.pipe(weekdaysSchema, v.nonEmpty('Choose at least one day')) };
     case 'roster':
       return { roster: rosterSchema };
     case 'once': {
       const isCurrent = (date: string): boolean =>
-        joinDateTime(date, draft.time) > now || (activeRing?.date === date && activeRing.time === draft.time);
-      return { onceDate: v.nullable(v.pipe(v.string(), v.check(isCurrent, 'That date and time have passed'))) };
+        joinDateTime(date, draft.time) > now || (unfinishedRing?.date === date && unfinishedRing.time === draft.time);
+      return { onceDate: v.nullable(v.pipe(dateSchema, v.check(isCurrent, 'That date and time have passed'))) };
     }
   }
 }
 
-/** `activeRing` is the edited alarm's sounding or snoozed ring; a Once alarm may keep that date and time. */
+/** A Once alarm may keep the date and time of `unfinishedRing`, although they have passed. */
 export function validateAlarmDraft(
   draft: AlarmDraft,
   now: LocalDateTime,
-  activeRing: Ring | null = null,
+  unfinishedRing: UnfinishedRing = null,
 ): FieldErrors<AlarmDraft> {
   const altTimeSchema = v.pipe(timeSchema, v.notValue(draft.time, 'Choose a time that differs from the alarm time'));
   const schema = v.object({
     ...commonEntries,
-    ...getRepeatEntries(draft, now, activeRing),
+    ...getRepeatEntries(draft, now, unfinishedRing),
     altTime: usesAltTime(draft) ? altTimeSchema : v.unknown(),
   });
   return getFieldErrors(schema, draft);
+}
+
+export function validateOverride(
+  date: LocalDate,
+  override: DateOverride | null,
+): FieldErrors<{ date: LocalDate; time: LocalTime | null }> {
+  const schema = v.object({ date: dateSchema, time: v.nullable(timeSchema) });
+  return getFieldErrors(schema, { date, time: override?.action === 'ringAt' ? override.time : null });
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { countDaysBetween, type LocalDate } from './local-time';
-import { getFieldErrors, maxCharacterCount, normalizeText, type FieldErrors } from './validation';
+import { dateSchema, getFieldErrors, maxCharacterCount, normalizeText, type FieldErrors } from './validation';
 
 export const MAX_DAY_OFF_NAME_LENGTH = 40;
 export const MAX_DAY_OFF_DAY_COUNT = 60;
@@ -25,12 +25,13 @@ export function validateDayOffDraft(draft: DayOffDraft, today: LocalDate): Field
       v.nonEmpty('Give it a name'),
       maxCharacterCount(MAX_DAY_OFF_NAME_LENGTH, `Keep the name to ${MAX_DAY_OFF_NAME_LENGTH} characters`),
     ),
+    startDate: dateSchema,
     endDate: v.pipe(
-      v.string(),
+      dateSchema,
       v.minValue(draft.startDate, 'The end date can’t be before the start date'),
       v.minValue(today, 'The end date can’t be in the past'),
       v.check(
-        () => countDaysOff(draft) <= MAX_DAY_OFF_DAY_COUNT,
+        () => !v.is(dateSchema, draft.startDate) || countDaysOff(draft) <= MAX_DAY_OFF_DAY_COUNT,
         `Choose up to ${MAX_DAY_OFF_DAY_COUNT} days. For longer leave, add another.`,
       ),
     ),

@@ -1,11 +1,15 @@
+import { calendarDateSchema } from '@workday-alarm/holiday-api';
 import * as v from 'valibot';
 
 /** The message to show beside each invalid field. An empty object means that the input is valid. */
 export type FieldErrors<Input> = Partial<Record<keyof Input, string>>;
 
-/** Trims `text` and replaces each run of white space, line ends included, with one space. */
+/** A stored date that does not exist would make every later plan computation throw. */
+export const dateSchema = v.custom<string>((input) => v.is(calendarDateSchema, input), 'Choose a date');
+
+/** Trims `text` and replaces each run of white space and control characters with one space. SQLite cuts text at NUL. */
 export function normalizeText(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
 /** Counts code points, so that a surrogate pair is one character. Hermes has no `Intl.Segmenter`. */

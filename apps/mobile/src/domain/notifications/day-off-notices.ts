@@ -5,23 +5,23 @@ import {
   addDays,
   countDaysBetween,
   getDatePart,
+  getTimePart,
   joinDateTime,
   type LocalDate,
   type LocalDateTime,
+  type LocalTime,
 } from '../local-time';
 import { SEARCH_DAY_COUNT } from '../next-ring';
 import type { ScheduledNotification } from '../scheduler-state';
-import { listSilentRuns, type ResumingRing, type SilencedDay, type SilentRun } from '../silenced-days';
+import { listSilentRuns, type SilentRun } from '../silenced-days';
 import { HISTORY_DAY_COUNT, type WorkCalendar } from '../work-calendar';
 import { getDayLink } from './day-link';
 
 const NOTICE_TIME = '19:00';
 const MIN_RESUME_SPAN_DAYS = 3;
 
-function getSpanDayCount({ days }: SilentRun): number {
-  const [firstDay, lastDay] = [days[0], days.at(-1)];
-  return firstDay && lastDay ? countDaysBetween(firstDay.date, lastDay.date) + 1 : 0;
-}
+/** A holiday that is the first of a silent run of at least one alarm. */
+type SilentHoliday = { date: LocalDate; name: string; silencedTimes: LocalTime[]; resumeDates: LocalDate[] };
 
 /** The text says "tomorrow", so the notification expires at midnight. */
 function createEveningNotice(idPrefix: string, date: LocalDate, title: string, body: string): ScheduledNotification {
@@ -36,27 +36,66 @@ function createEveningNotice(idPrefix: string, date: LocalDate, title: string, b
   };
 }
 
+function listSilentHolidays(runs: SilentRun[]): SilentHoliday[] {
+  const holidaysByDate = new Map<LocalDate, SilentHoliday>();
+  for (const { days, resumingRing } of runs) {
+    const day = days.find((silencedDay) => silencedDay.cause === 'holiday');
+    if (day?.cause !== 'holiday') continue;
+    const { date, name, normalTime } = day;
+    const holiday = holidaysByDate.get(date) ?? { date, name, silencedTimes: [], resumeDates: [] };
+    holiday.silencedTimes.push(normalTime);
+    if (resumingRing !== null) holiday.resumeDates.push(resumingRing.date);
+    holidaysByDate.set(date, holiday);
+  }
+  return [...holidaysByDate.values()];
+}
+
+/** Says "No alarm" only if none rings, and names only the times at which none rings. */
+function describeSilence(silencedTimes: LocalTime[], ringTimes: LocalTime[], uses24HourFormat: boolean): string {
+  if (ringTimes.length === 0) return 'No alarm';
+  const silentTimes = [...new Set(silencedTimes)].filter((time) => !ringTimes.includes(time)).sort();
+  if (silentTimes.length === 0) return 'Fewer alarms';
+  return `No ${silentTimes.map((time) => formatTime(time, uses24HourFormat)).join(' or ')} alarm`;
+}
+
 function createHolidayNotice(
-  day: SilencedDay,
-  resumingRing: ResumingRing | null,
+  { date, name, silencedTimes, resumeDates }: SilentHoliday,
   statuses: readonly AlarmStatus[],
   uses24HourFormat: boolean,
 ): ScheduledNotification {
-  const hasOtherRing = statuses.some(({ plan }) => getRingOnDate(plan, day.date) !== null);
-  const subject = hasOtherRing ? `${formatTime(day.normalTime, uses24HourFormat)} alarm` : 'alarm';
-  const resumeText = resumingRing === null ? '' : `Back on ${formatDate(resumingRing.date)}. `;
-  const body = `${resumeText}Working tomorrow? Tap to ring anyway.`;
-  return createEveningNotice('holiday', day.date, `No ${subject} tomorrow — ${day.name}`, body);
+  const ringTimes = statuses.flatMap(({ plan }) => getRingOnDate(plan, date)?.time ?? []);
+  const title = `${describeSilence(silencedTimes, ringTimes, uses24HourFormat)} tomorrow — ${name}`;
+  const [resumeDate] = [...resumeDates].sort();
+  const resumeText = resumeDate === undefined ? '' : `Back on ${formatDate(resumeDate)}. `;
+  return createEveningNotice('holiday', date, title, `${resumeText}Working tomorrow? Tap to ring anyway.`);
 }
 
-function createResumeNotice(ring: ResumingRing, uses24HourFormat: boolean): ScheduledNotification {
-  const body = `Back to ${formatTime(ring.time, uses24HourFormat)}. Still off? Tap to change it.`;
-  return createEveningNotice('resume', ring.date, 'Alarms resume tomorrow', body);
+/** Returns the first ring after each long run. Overlapping runs of several alarms are one break, with one result. */
+function listResumeTimes(runs: SilentRun[]): LocalDateTime[] {
+  const longRuns = runs.flatMap(({ days, resumingRing }) => {
+    const [firstDay, lastDay] = [days[0], days.at(-1)];
+    if (!firstDay || !lastDay || !resumingRing) return [];
+    if (countDaysBetween(firstDay.date, lastDay.date) + 1 < MIN_RESUME_SPAN_DAYS) return [];
+    return [{ startDate: firstDay.date, resumeTime: joinDateTime(resumingRing.date, resumingRing.time) }];
+  });
+  longRuns.sort((left, right) => (left.resumeTime < right.resumeTime ? -1 : 1));
+
+  const resumeTimes: LocalDateTime[] = [];
+  for (const { startDate, resumeTime } of longRuns) {
+    const previousTime = resumeTimes.at(-1);
+    if (previousTime === undefined || startDate >= getDatePart(previousTime)) resumeTimes.push(resumeTime);
+  }
+  return resumeTimes;
+}
+
+function createResumeNotice(resumeTime: LocalDateTime, uses24HourFormat: boolean): ScheduledNotification {
+  const body = `Back to ${formatTime(getTimePart(resumeTime), uses24HourFormat)}. Still off? Tap to change it.`;
+  return createEveningNotice('resume', getDatePart(resumeTime), 'Alarms resume tomorrow', body);
 }
 
 /**
  * Returns the 7 pm notifications: one before the first holiday of each silent run, and one before the ring that ends
- * a run of three days or more. Where alarms share a date, the first of `statuses` supplies the text.
+ * a run that spans three days or more.
  */
 export function buildDayOffNotices(
   statuses: readonly AlarmStatus[],
@@ -66,18 +105,9 @@ export function buildDayOffNotices(
 ): ScheduledNotification[] {
   const startDate = addDays(getDatePart(now), -HISTORY_DAY_COUNT);
   const endDate = addDays(getDatePart(now), SEARCH_DAY_COUNT);
-  const holidayNotices = new Map<LocalDate, ScheduledNotification>();
-  const resumeNotices = new Map<LocalDate, ScheduledNotification>();
-
-  for (const run of statuses.flatMap(({ alarm }) => listSilentRuns(alarm, calendar, startDate, endDate))) {
-    const { resumingRing } = run;
-    const holiday = run.days.find((day) => day.cause === 'holiday');
-    if (holiday && !holidayNotices.has(holiday.date)) {
-      holidayNotices.set(holiday.date, createHolidayNotice(holiday, resumingRing, statuses, uses24HourFormat));
-    }
-    if (resumingRing && !resumeNotices.has(resumingRing.date) && getSpanDayCount(run) >= MIN_RESUME_SPAN_DAYS) {
-      resumeNotices.set(resumingRing.date, createResumeNotice(resumingRing, uses24HourFormat));
-    }
-  }
-  return [...holidayNotices.values(), ...resumeNotices.values()].filter((notice) => notice.expiresAt > now);
+  const runs = statuses.flatMap(({ alarm }) => listSilentRuns(alarm, calendar, startDate, endDate));
+  return [
+    ...listSilentHolidays(runs).map((holiday) => createHolidayNotice(holiday, statuses, uses24HourFormat)),
+    ...listResumeTimes(runs).map((resumeTime) => createResumeNotice(resumeTime, uses24HourFormat)),
+  ].filter((notice) => notice.expiresAt > now);
 }
