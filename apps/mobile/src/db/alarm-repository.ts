@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Alarm } from '@/domain/alarm';
 
@@ -16,6 +16,15 @@ export function findAlarm(database: Database, alarmId: string): Alarm | undefine
 
 export function upsertAlarm(database: Database, alarm: Alarm): void {
   database.insert(alarms).values(alarm).onConflictDoUpdate({ target: alarms.id, set: alarm }).run();
+}
+
+/** Switches the alarm off, unless it has been deleted or rescheduled since `alarm` was read. */
+export function disableAlarmRevision(database: Database, alarm: Alarm, updatedAtMs: number): void {
+  database
+    .update(alarms)
+    .set({ enabled: false, updatedAtMs })
+    .where(and(eq(alarms.id, alarm.id), eq(alarms.scheduleRevision, alarm.scheduleRevision)))
+    .run();
 }
 
 export function deleteAlarmRow(database: Database, alarmId: string): void {

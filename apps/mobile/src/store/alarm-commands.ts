@@ -1,21 +1,23 @@
 import { deleteAlarmRow, findAlarm, upsertAlarm } from '@/db/alarm-repository';
 import type { Alarm, AlarmDraft, DateOverride } from '@/domain/alarm';
 import { applyDraft, applyEnabled, applyOverride, createAlarm } from '@/domain/alarm-changes';
-import { validateAlarmDraft } from '@/domain/alarm-validation';
+import { getUnfinishedOnceRing } from '@/domain/alarm-status';
+import { validateAlarmDraft, validateOverride } from '@/domain/alarm-validation';
 import { getDatePart, type LocalDate, type LocalDateTime } from '@/domain/local-time';
 import { assertNoFieldErrors, type FieldErrors } from '@/domain/validation';
 
 import type { AppStore } from './app-store';
 import { commitChange } from './rearm';
-import { schedulerStateAtom } from './scheduler-atoms';
+import { alarmStatusesAtom } from './schedule';
 import { refreshTime } from './time';
 
 // Each command has the result of `commitChange`.
 
-/** Validates `draft` against the current time and the alarm's active ring. */
+/** Validates `draft` against the current time and the stored alarm's unfinished ring. */
 export function getAlarmDraftErrors(store: AppStore, alarmId: string, draft: AlarmDraft): FieldErrors<AlarmDraft> {
-  const activeRing = store.get(schedulerStateAtom).activeRings.find((ring) => ring.alarmId === alarmId);
-  return validateAlarmDraft(draft, refreshTime(store).dateTime, activeRing);
+  const now = refreshTime(store).dateTime;
+  const status = store.get(alarmStatusesAtom).find(({ alarm }) => alarm.id === alarmId);
+  return validateAlarmDraft(draft, now, status && getUnfinishedOnceRing(status));
 }
 
 /** Creates or updates the alarm and switches it on. The caller supplies the id, so a repeated save adds no copy. */
@@ -49,12 +51,13 @@ export function setAlarmEnabled(store: AppStore, alarmId: string, enabled: boole
 }
 
 /** A null `override` resets the date. */
-export function setDateOverride(
+export async function setDateOverride(
   store: AppStore,
   alarmId: string,
   date: LocalDate,
   override: DateOverride | null,
 ): Promise<boolean> {
+  assertNoFieldErrors('{ date, override }', validateOverride(date, override));
   return updateAlarm(store, alarmId, (alarm, now) => applyOverride(alarm, date, override, getDatePart(now)));
 }
 

@@ -3,7 +3,8 @@ import { STALE_AFTER_DAY_COUNT } from '@/domain/settings';
 import type { Services } from '@/services/services';
 
 import { getAppStore, servicesAtom, type AppStore } from './app-store';
-import { restoreAlarms } from './rearm';
+import { readScheduler, restoreAlarms } from './rearm';
+import { rearmErrorAtom } from './scheduler-atoms';
 import { reloadStoredData } from './stored-data';
 import { syncHolidaysIfOlderThan } from './sync';
 
@@ -20,11 +21,17 @@ function syncUnattended(store: AppStore, maxAgeDays: number): Promise<boolean> {
 
 /**
  * Migrates and loads the database, then arms the alarms; it makes no network request. Rejects if the database fails,
- * and otherwise has the result of `rearmAlarms`.
+ * and otherwise has the result of `rearmAlarms`. The scheduler's state is loaded in either case, because an alarm may
+ * be sounding.
  */
 export async function launchStore(store: AppStore): Promise<boolean> {
-  await migrateDatabase(store.get(servicesAtom).database);
-  reloadStoredData(store);
+  try {
+    await migrateDatabase(store.get(servicesAtom).database);
+    reloadStoredData(store);
+  } catch (error) {
+    await readScheduler(store);
+    throw error;
+  }
   return restoreAlarms(store);
 }
 
@@ -36,7 +43,11 @@ export function syncInForeground(store: AppStore): Promise<boolean> {
 /** The background task: re-arms and syncs stale holidays, without React. Resolves to false if either fails. */
 export async function runBackgroundRefresh(services: Services): Promise<boolean> {
   const store = getAppStore(services);
-  const isArmed = await launchStore(store).catch(() => false);
+  try {
+    await launchStore(store);
+  } catch {
+    return false;
+  }
   const isSynced = await syncUnattended(store, STALE_AFTER_DAY_COUNT);
-  return isArmed && isSynced;
+  return isSynced && store.get(rearmErrorAtom) === null;
 }

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { atom } from 'jotai/vanilla';
 
-import { upsertAlarm } from '@/db/alarm-repository';
+import { disableAlarmRevision } from '@/db/alarm-repository';
 import type { Database } from '@/db/database';
 import type { Alarm } from '@/domain/alarm';
 import type { AlarmPlan } from '@/domain/alarm-plan';
@@ -13,51 +13,72 @@ import { setIfChanged } from './set-if-changed';
 import { reloadStoredData } from './stored-data';
 import { refreshTime } from './time';
 
-/** Orders the scheduler calls of one store, so that older plans never overwrite newer ones. */
+/** Orders the re-arms of one store, so that older plans and results never overwrite newer ones. */
 const schedulerMutexAtom = atom(() => new Mutex());
 
-/** The plans that the scheduler last accepted; null when they must be sent again. */
+/** The plans that the scheduler last accepted from this store; null when they must be sent again. */
 const armedPlansAtom = atom<AlarmPlan[] | null>(null);
 
-async function readScheduler(store: AppStore): Promise<void> {
+async function sendChangedPlans(store: AppStore): Promise<void> {
+  reloadStoredData(store);
+  const plans = store.get(alarmPlansAtom);
+  if (plans === store.get(armedPlansAtom)) return;
+
+  store.set(armedPlansAtom, null);
+  await store.get(servicesAtom).alarmScheduler.replacePlans(plans);
+  store.set(armedPlansAtom, plans);
+  // Another store on the same database may have written and sent newer plans during the call.
+  return sendChangedPlans(store);
+}
+
+/** Loads the scheduler's state and permissions into the atoms. It does not use the database. */
+export async function readScheduler(store: AppStore): Promise<void> {
   const { alarmScheduler } = store.get(servicesAtom);
-  const [state, permissions] = await Promise.all([alarmScheduler.getSchedulerState(), alarmScheduler.getPermissions()]);
-  setIfChanged(store, schedulerStateAtom, state);
-  setIfChanged(store, permissionsAtom, permissions);
+  setIfChanged(store, schedulerStateAtom, await alarmScheduler.getSchedulerState());
+  setIfChanged(store, permissionsAtom, await alarmScheduler.getPermissions());
 }
 
 function listFinishedAlarms(store: AppStore): Alarm[] {
   return store.get(alarmStatusesAtom).flatMap((status) => (status.isFinished ? [status.alarm] : []));
 }
 
-function switchOffAlarms(store: AppStore, alarms: Alarm[]): void {
-  const { database, clock } = store.get(servicesAtom);
-  database.transaction((transaction) => {
-    for (const alarm of alarms) upsertAlarm(transaction, { ...alarm, enabled: false, updatedAtMs: clock.getEpochMs() });
-  });
-  reloadStoredData(store);
-}
-
 async function updateScheduler(store: AppStore): Promise<void> {
-  const { alarmScheduler } = store.get(servicesAtom);
-  const plans = store.get(alarmPlansAtom);
   try {
-    if (plans !== store.get(armedPlansAtom)) {
-      store.set(armedPlansAtom, null);
-      await alarmScheduler.replacePlans(plans);
-      store.set(armedPlansAtom, plans);
-    }
+    await sendChangedPlans(store);
   } finally {
-    // Also after a failure: an alarm that is sounding must still reach the ringing screen.
+    // Also after a database or scheduler failure: the ringing screen must open and close with the sound.
     await readScheduler(store);
   }
 
   const finishedAlarms = listFinishedAlarms(store);
-  if (finishedAlarms.length > 0) {
-    switchOffAlarms(store, finishedAlarms);
-    return updateScheduler(store);
+  if (finishedAlarms.length === 0) return;
+  const { database, clock } = store.get(servicesAtom);
+  database.transaction((transaction) => {
+    for (const alarm of finishedAlarms) disableAlarmRevision(transaction, alarm, clock.getEpochMs());
+  });
+  return updateScheduler(store);
+}
+
+/** The alarms ring without their notifications, so a failure here is not a re-arm failure. Each re-arm retries. */
+async function updateNotifications(store: AppStore): Promise<void> {
+  try {
+    await store.get(servicesAtom).alarmScheduler.replaceNotifications(store.get(notificationsAtom));
+  } catch (error) {
+    console.warn('replaceNotifications failed; the next re-arm retries it', error);
   }
-  await alarmScheduler.replaceNotifications(store.get(notificationsAtom));
+}
+
+async function runRearm(store: AppStore): Promise<boolean> {
+  try {
+    refreshTime(store);
+    await updateScheduler(store);
+  } catch (error) {
+    store.set(rearmErrorAtom, new Error('Re-arming the alarms failed', { cause: error }));
+    return false;
+  }
+  store.set(rearmErrorAtom, null);
+  await updateNotifications(store);
+  return true;
 }
 
 /**
@@ -65,23 +86,16 @@ async function updateScheduler(store: AppStore): Promise<void> {
  * state, switches finished Once alarms off, and replaces the notifications. It never rejects: a failure is stored in
  * `rearmErrorAtom`, and the result is false.
  */
-export async function rearmAlarms(store: AppStore): Promise<boolean> {
-  try {
-    refreshTime(store);
-    reloadStoredData(store);
-    await store.get(schedulerMutexAtom).runExclusive(() => updateScheduler(store));
-    store.set(rearmErrorAtom, null);
-    return true;
-  } catch (error) {
-    store.set(rearmErrorAtom, new Error('Re-arming the alarms failed', { cause: error }));
-    return false;
-  }
+export function rearmAlarms(store: AppStore): Promise<boolean> {
+  return store.get(schedulerMutexAtom).runExclusive(() => runRearm(store));
 }
 
 /** Sends the plans even if they are unchanged, which restores a scheduler that has lost its state or its trigger. */
 export function restoreAlarms(store: AppStore): Promise<boolean> {
-  store.set(armedPlansAtom, null);
-  return rearmAlarms(store);
+  return store.get(schedulerMutexAtom).runExclusive(() => {
+    store.set(armedPlansAtom, null);
+    return runRearm(store);
+  });
 }
 
 /**
@@ -90,5 +104,12 @@ export function restoreAlarms(store: AppStore): Promise<boolean> {
  */
 export async function commitChange(store: AppStore, write: (transaction: Database) => void): Promise<boolean> {
   store.get(servicesAtom).database.transaction(write);
-  return rearmAlarms(store);
+  if (store.get(schedulerMutexAtom).isLocked()) {
+    try {
+      reloadStoredData(store);
+    } catch {
+      // This reload only spares the screens the wait for the mutex. The re-arm repeats it and reports its failure.
+    }
+  }
+  return restoreAlarms(store);
 }

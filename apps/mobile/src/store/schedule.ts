@@ -12,7 +12,7 @@ import { buildUpcomingAlarmNotices } from '@/domain/notifications/upcoming-alarm
 import type { ScheduledNotification } from '@/domain/scheduler-state';
 import { buildWorkCalendar } from '@/domain/work-calendar';
 
-import { schedulerStateAtom } from './scheduler-atoms';
+import { isAlarmPermissionMissingAtom, schedulerStateAtom } from './scheduler-atoms';
 import { alarmsAtom, daysOffAtom, holidaysAtom, ignoredHolidayIdsAtom, settingsAtom } from './stored-data';
 import { instantAtom, nowAtom, todayAtom, uses24HourFormatAtom } from './time';
 
@@ -54,6 +54,9 @@ export const missingHolidayYearAtom = atom((get) =>
 );
 
 export const notificationsAtom = atom((get): ScheduledNotification[] => {
+  // Each notification promises a ring, and without the permission none sounds.
+  if (get(isAlarmPermissionMissingAtom)) return [];
+
   const { showsDayOffNotices, showsUpcomingAlarmNotices } = get(settingsAtom);
   const statuses = get(alarmStatusesAtom);
   const now = get(nowAtom);

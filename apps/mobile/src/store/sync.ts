@@ -19,6 +19,8 @@ export type SyncResult = 'ok' | 'superseded' | SyncFailure;
 
 const activeSyncAtom = atom<{ cityId: string; result: Promise<SyncResult> } | null>(null);
 
+const requestCountAtom = atom(0);
+
 export const isSyncingAtom = atom((get) => get(activeSyncAtom) !== null);
 
 export const syncStatusAtom = atom((get) => getSyncStatus(get(settingsAtom), get(nowAtom)));
@@ -34,12 +36,15 @@ function storeResponse(transaction: Database, cityId: string, response: HolidayR
 
 async function runSync(store: AppStore, cityId: string, cityName: string): Promise<SyncResult> {
   const { database, holidaySource, clock } = store.get(servicesAtom);
+  const requestNumber = store.get(requestCountAtom) + 1;
+  store.set(requestCountAtom, requestNumber);
   const year = getYear(clock.getLocalDateTime());
   const outcome = await holidaySource
     .fetchHolidays(cityName, year, year + 1)
     .catch((error: unknown): SyncFailure => (error instanceof HolidaySourceError ? error.failure : 'server'));
 
-  if (readSettings(database).cityId !== cityId) return 'superseded';
+  // After a change to another city and back, the city matches but a newer request exists.
+  if (readSettings(database).cityId !== cityId || store.get(requestCountAtom) !== requestNumber) return 'superseded';
   if (typeof outcome === 'string') {
     await commitChange(store, (transaction) => updateSettings(transaction, { syncFailure: outcome }));
     return outcome;
@@ -79,5 +84,7 @@ export async function syncHolidaysIfOlderThan(store: AppStore, maxAgeDays: numbe
 export async function changeCity(store: AppStore, city: City): Promise<SyncResult> {
   const changes = { cityId: city.id, cityName: city.name, stateCode: city.stateCode, syncFailure: null };
   await commitChange(store, (transaction) => updateSettings(transaction, changes));
-  return store.get(settingsAtom).cityId === city.id ? syncHolidays(store) : 'superseded';
+  // `settingsAtom` still holds the previous city if the reload failed.
+  const { cityId } = readSettings(store.get(servicesAtom).database);
+  return cityId === city.id ? syncHolidays(store) : 'superseded';
 }
