@@ -19,6 +19,7 @@ export const holidayCoverageAtom = atom((get) =>
 
 const verdictAtom = atom((get) =>
   getVerdict({
+    platform: get(servicesAtom).alarmScheduler.platform,
     missingPermissionNames: get(missingPermissionsAtom).map(({ name }) => name),
     diagnostics: get(diagnosticsAtom),
     hasRearmFailed: get(rearmErrorAtom) !== null,

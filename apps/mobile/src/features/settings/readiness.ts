@@ -9,6 +9,7 @@ import { getLastSyncAt, isSyncOlderThan, STALE_AFTER_DAY_COUNT, type Settings } 
 export type HolidayCoverage = { isProblem: boolean; description: string };
 
 export type ReadinessChecks = {
+  platform: 'android' | 'ios';
   missingPermissionNames: PermissionName[];
   /** `failed`: the scheduler could not read them. */
   diagnostics: Diagnostics | 'loading' | 'failed';
@@ -46,18 +47,22 @@ function countDiagnosticProblems(diagnostics: ReadinessChecks['diagnostics']): n
   return Object.values(diagnostics).filter((status) => status === 'problem').length;
 }
 
+/** Missing holidays cause an extra ring, never silence, and an iOS alarm does not depend on notifications. */
+function getRiskTitle({ platform, missingPermissionNames, diagnostics, hasHolidayProblem }: ReadinessChecks): string {
+  const isRingPermissionMissing = platform === 'android' && missingPermissionNames.length > 0;
+  if (isRingPermissionMissing || countDiagnosticProblems(diagnostics) > 0) return 'It might not wake you';
+  return hasHolidayProblem ? 'Yes, but check holidays' : 'Yes, but notifications are off';
+}
+
 export function getVerdict(checks: ReadinessChecks): Verdict {
   const { missingPermissionNames, diagnostics, hasRearmFailed, hasHolidayProblem } = checks;
   if (hasRearmFailed || missingPermissionNames.includes('exactAlarm')) {
     return { level: 'cannotRing', title: 'No, not yet', summary: 'Alarms can’t ring' };
   }
 
-  const ringProblemCount = missingPermissionNames.length + countDiagnosticProblems(diagnostics);
-  const problemCount = ringProblemCount + Number(hasHolidayProblem);
+  const problemCount = missingPermissionNames.length + countDiagnosticProblems(diagnostics) + Number(hasHolidayProblem);
   if (problemCount > 0) {
-    // Missing holidays cause an extra ring, never silence.
-    const title = ringProblemCount > 0 ? 'It might not wake you' : 'Yes, but check holidays';
-    return { level: 'atRisk', title, summary: `${formatCount(problemCount, 'thing')} to fix` };
+    return { level: 'atRisk', title: getRiskTitle(checks), summary: `${formatCount(problemCount, 'thing')} to fix` };
   }
   if (diagnostics === 'loading') return { level: 'checking', title: 'Checking…', summary: 'Checking…' };
   return { level: 'ready', title: 'Yes, you’re all set', summary: 'Nothing to fix' };
