@@ -30,7 +30,7 @@ test('a new user picks Melbourne, and a 6:30 alarm skips Australia Day, rings, s
     await page.getByRole('button', { name: /^Alarm time/ }).click();
     await preview.pickTime('06:30');
     await page.getByRole('button', { name: 'Save' }).click();
-    await expect(page.getByRole('button', { name: /Next: Wed 27 Jan — Tue is Australia Day$/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: /Next: Wed 27 Jan — Tue is Australia Day,/ })).toBeVisible();
   });
 
   await test.step('after a reload it rings on Wednesday', async () => {

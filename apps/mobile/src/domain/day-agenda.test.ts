@@ -19,11 +19,11 @@ test('the first ring time omits a time that has passed', () => {
 test('a silent holiday is spoken with its name', () => {
   const agenda = getAgenda('2027-01-26', '2027-01-12T21:00');
 
-  expect(describeDayAgenda(agenda, false)).toBe('Tuesday 26 January, Australia Day, no alarm');
+  expect(describeDayAgenda(agenda, 'Tue 26', false)).toBe('Tue 26, no alarm, Australia Day');
 });
 
 test('a work day is spoken with its first ring time', () => {
   const agenda = getAgenda('2027-01-13', '2027-01-12T21:00');
 
-  expect(describeDayAgenda(agenda, false)).toBe('Wednesday 13 January, rings 6:30 am');
+  expect(describeDayAgenda(agenda, 'Wed 13', false)).toBe('Wed 13, 6:30 am alarm');
 });

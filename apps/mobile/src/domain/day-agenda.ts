@@ -1,7 +1,7 @@
 import type { Alarm } from './alarm';
 import { resolveAlarmDay, type AlarmDay } from './alarm-day';
 import { isRingUpcoming, type AlarmStatus } from './alarm-status';
-import { formatLongDate, formatTime } from './format';
+import { formatTime } from './format';
 import { toDayNumber, type LocalDate, type LocalDateTime, type LocalTime } from './local-time';
 import type { WorkCalendar } from './work-calendar';
 
@@ -43,9 +43,12 @@ export function getDayAgenda(
   };
 }
 
-/** The spoken name of a calendar cell, such as "Tuesday 26 January, Australia Day, no alarm". */
-export function describeDayAgenda(agenda: DayAgenda, uses24HourFormat: boolean): string {
-  const { date, holidayName, dayOffName, firstRingTime } = agenda;
-  const ringText = firstRingTime === null ? 'no alarm' : `rings ${formatTime(firstRingTime, uses24HourFormat)}`;
-  return [formatLongDate(date), holidayName, dayOffName, ringText].filter(Boolean).join(', ');
+/**
+ * The spoken name of a calendar cell, such as "Tue 26, no alarm, Australia Day". `dateText` and the time are adjacent,
+ * as they are on screen, so that voice control finds the cell by its visible text.
+ */
+export function describeDayAgenda(agenda: DayAgenda, dateText: string, uses24HourFormat: boolean): string {
+  const { holidayName, dayOffName, firstRingTime } = agenda;
+  const ringText = firstRingTime === null ? 'no alarm' : `${formatTime(firstRingTime, uses24HourFormat)} alarm`;
+  return [dateText, ringText, holidayName, dayOffName].filter(Boolean).join(', ');
 }

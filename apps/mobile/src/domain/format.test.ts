@@ -23,7 +23,7 @@ test('a 24-hour time keeps its leading zero', () => {
 
 test.each([
   ['06:30', false, '6:30'],
-  ['17:00', false, '5:00p'],
+  ['17:00', false, '5:00 pm'],
   ['17:00', true, '17:00'],
 ])('the compact form of %s with uses24HourFormat %s is %s', (time, uses24HourFormat, expectedText) => {
   expect(formatCompactTime(time, uses24HourFormat)).toBe(expectedText);

@@ -90,8 +90,8 @@ export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** "6:30", "5:00p" or "17:00", for a calendar cell. Most alarms are in the morning, so only pm is marked. */
+/** "6:30", "5:00 pm" or "17:00", for a calendar cell. Most alarms are in the morning, so only pm is marked. */
 export function formatCompactTime(time: LocalTime, uses24HourFormat: boolean): string {
   const { digits, period } = getTimeParts(time, uses24HourFormat);
-  return period === 'pm' ? `${digits}p` : digits;
+  return period === 'pm' ? `${digits} pm` : digits;
 }

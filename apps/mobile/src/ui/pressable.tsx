@@ -3,6 +3,7 @@ import {
   Platform,
   Pressable as NativePressable,
   StyleSheet,
+  View,
   type PressableProps as NativePressableProps,
   type ViewProps,
 } from 'react-native';
@@ -16,27 +17,37 @@ type PressableProps = Omit<NativePressableProps, 'style' | 'children' | 'aria-la
   children: ReactNode;
 };
 
-/** The base of every control: a named 48 dp target with a ripple on Android and a dimmed pressed state elsewhere. */
-export function Pressable({ role = 'button', disabled, style, ...pressableProps }: PressableProps): ReactElement {
+/** The base of every control: a named 48 dp target with a ripple on Android and a tint elsewhere. */
+export function Pressable({
+  role = 'button',
+  disabled,
+  style,
+  children,
+  ...pressableProps
+}: PressableProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativePressable
       role={role}
       disabled={disabled}
       android_ripple={{ color: colors.ripple, foreground: true }}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && Platform.OS !== 'android' && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      style={[styles.target, style, disabled && styles.disabled]}
       {...pressableProps}
-    />
+    >
+      {({ pressed }) => (
+        <>
+          {children}
+          {pressed && Platform.OS !== 'android' && (
+            <View style={[StyleSheet.absoluteFill, styles.tint, { backgroundColor: colors.ripple }]} />
+          )}
+        </>
+      )}
+    </NativePressable>
   );
 }
 
 const styles = StyleSheet.create({
   target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center', overflow: 'hidden' },
-  pressed: { opacity: 0.7 },
+  tint: { pointerEvents: 'none' },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -142,7 +142,7 @@ describe('7. personal day off', () => {
 test('8. offline ring: an alarm two minutes ahead shows the ringing screen and plays its tone', async () => {
   const app = await renderApp({ now: '2027-02-01T20:00', alarms: [{ time: '21:00', toneId: 3 }] });
   app.holidaySource.failure = 'offline';
-  await pressButton(/^9:00 pm alarm, Weekdays/);
+  await pressButton(/^9:00 pm, Weekdays/);
   await pressButton(/^Alarm time/);
   await confirmPicker('20:02');
   await pressButton('Save');

@@ -16,7 +16,7 @@ function createState(name: string, scenario: Partial<Scenario>): PreviewState {
 
 /** Drags the first card left by `widthFraction` of its width, and leaves the mouse button down. */
 async function dragFirstAlarm({ page }: Preview, widthFraction: number): Promise<void> {
-  const card = page.getByRole('button', { name: /^6:30 am Work, / });
+  const card = page.getByRole('button', { name: /^6:30 am, Work, / });
   await card.scrollIntoViewIfNeeded();
   const box = await card.boundingBox();
   if (box === null) throw new Error('The first alarm card has no bounding box');
@@ -91,7 +91,7 @@ export const states: PreviewState[] = [
   },
   {
     name: 'alarms-swipe-revealed',
-    expectedClippedText: /6:30|am|Work|Weekdays|Next|Australia Day|Skip/,
+    expectedClippedText: /6:30|am|Work|·|Weekdays|Next|Wed 27 Jan|—|Australia Day/,
     async enter(preview) {
       await preview.openRoute('/', { alarms: WORK_AND_PARKRUN });
       await dragFirstAlarm(preview, 0.4);

@@ -49,11 +49,19 @@ export function AlarmCard({ model: { alarm, status, action }, onDelete }: AlarmC
   const alarmName = `${formatTime(alarm.time)} ${alarm.label || 'alarm'}`;
   const repeatText = describeRepeat(alarm);
   const holidayMode = HOLIDAY_MODE_DISPLAY[alarm.holidayMode];
+  // The visible text comes first and in order, so that voice control finds the card by it.
+  const spokenParts = [
+    formatTime(alarm.time),
+    alarm.label,
+    repeatText,
+    describeCardStatus(status, formatTime),
+    holidayMode.description,
+  ];
 
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
       <Pressable
-        aria-label={`${alarmName}, ${repeatText}, ${holidayMode.description}. ${describeCardStatus(status, formatTime)}`}
+        aria-label={spokenParts.filter(Boolean).join(', ')}
         accessibilityHint="Opens the editor"
         accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
         onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}

@@ -14,7 +14,7 @@ import {
 } from '../../../test/render-app';
 
 const WORK = { label: 'Work' };
-const WORK_CARD = /^6:30 am Work, Weekdays/;
+const WORK_CARD = /^6:30 am, Work, Weekdays/;
 
 async function deleteWorkAlarm() {
   const card = screen.getByRole('button', { name: WORK_CARD });
@@ -39,7 +39,7 @@ describe('an alarm card', () => {
   test('tells a screen reader its holiday mode', async () => {
     await renderApp({ alarms: [WORK] });
 
-    expect(screen.getByRole('button', { name: /Weekdays, skips holidays/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /, skips holidays$/ })).toBeOnTheScreen();
   });
 
   test('says "Won’t ring" when no date qualifies', async () => {
@@ -196,13 +196,13 @@ describe('the week strip', () => {
 
     await advanceClockTo(app, '2027-01-26T00:00');
 
-    expect(screen.getByRole('button', { name: 'Monday 1 February, rings 6:30 am' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Mon 1, 6:30 am alarm' })).toBeOnTheScreen();
   });
 
   test('opens the day sheet', async () => {
     const app = await renderApp({ alarms: [WORK] });
 
-    await pressButton('Tuesday 26 January, Australia Day, no alarm');
+    await pressButton('Tue 26, no alarm, Australia Day');
 
     expect(app.getPathname()).toBe('/day/2027-01-26');
   });

@@ -36,22 +36,26 @@ export function WeekStrip(): ReactElement {
 
   return (
     <View style={styles.strip}>
-      {agendas.map((agenda) => (
-        <DayCell
-          key={agenda.date}
-          label={describeDayAgenda(agenda, uses24HourFormat)}
-          weekday={agenda.date === today ? 'Today' : getShortWeekdayName(getWeekday(agenda.date))}
-          dayOfMonth={getDayOfMonth(agenda.date)}
-          {...getCellAppearance(agenda, agenda === nextRingAgenda, uses24HourFormat)}
-          onPress={() => router.navigate(`/day/${agenda.date}`)}
-          style={styles.cell}
-        />
-      ))}
+      {agendas.map((agenda) => {
+        const weekday = agenda.date === today ? 'Today' : getShortWeekdayName(getWeekday(agenda.date));
+        const dayOfMonth = getDayOfMonth(agenda.date);
+        return (
+          <DayCell
+            key={agenda.date}
+            label={describeDayAgenda(agenda, `${weekday} ${dayOfMonth}`, uses24HourFormat)}
+            weekday={weekday}
+            dayOfMonth={dayOfMonth}
+            {...getCellAppearance(agenda, agenda === nextRingAgenda, uses24HourFormat)}
+            onPress={() => router.navigate(`/day/${agenda.date}`)}
+            style={styles.cell}
+          />
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: 3 },
-  cell: { flex: 1, minHeight: 72 },
+  cell: { flex: 1, minHeight: 72, justifyContent: 'flex-start', paddingTop: 8 },
 });
