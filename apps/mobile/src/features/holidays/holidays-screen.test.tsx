@@ -253,13 +253,13 @@ describe('month view', () => {
   test('a work day shows its wake time', async () => {
     await renderMonth();
 
-    expect(screen.getByRole('button', { name: 'Wednesday 27 January, rings 6:30 am' })).toHaveTextContent('276:30');
+    expect(screen.getByRole('button', { name: 'Wednesday, January 27, 6:30 am alarm' })).toHaveTextContent('276:30');
   });
 
   test('a holiday opens its day sheet', async () => {
     const app = await renderMonth();
 
-    await pressButton('Tuesday 26 January, Australia Day, no alarm');
+    await pressButton('Tuesday, January 26, no alarm, Australia Day');
 
     expect(app.getPathname()).toBe('/day/2027-01-26');
   });
@@ -271,7 +271,7 @@ describe('month view', () => {
       saveDayOff(app.store, 'rdo', { name: 'RDO', startDate: '2027-01-29', endDate: '2027-01-29' }),
     );
 
-    expect(screen.getByRole('button', { name: 'Friday 29 January, RDO, no alarm' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Friday, January 29, no alarm, RDO' })).toBeOnTheScreen();
   });
 
   test('the next month lists its leave by name', async () => {

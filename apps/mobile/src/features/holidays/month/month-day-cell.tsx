@@ -6,8 +6,8 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { describeDayAgenda, type DayAgenda } from '@/domain/day-agenda';
-import { formatCompactTime } from '@/domain/format';
-import { getDayOfMonth, type LocalDate } from '@/domain/local-time';
+import { formatCompactTime, getMonthName, getWeekdayName } from '@/domain/format';
+import { getDayOfMonth, getWeekday, type LocalDate } from '@/domain/local-time';
 import { agendaGetterAtom } from '@/store/schedule';
 import { todayAtom, uses24HourFormatAtom } from '@/store/time';
 import { DayCell } from '@/ui/day-cell';
@@ -35,7 +35,8 @@ export function MonthDayCell({ date }: { date: LocalDate }): ReactElement {
   const agenda = useAtomValue(agendaGetterAtom)(date);
   const uses24HourFormat = useAtomValue(uses24HourFormatAtom);
   const isToday = date === useAtomValue(todayAtom);
-  const description = describeDayAgenda(agenda, uses24HourFormat);
+  const dateText = `${getWeekdayName(getWeekday(date))}, ${getMonthName(date)} ${getDayOfMonth(date)}`;
+  const description = describeDayAgenda(agenda, dateText, uses24HourFormat);
   return (
     <DayCell
       label={isToday ? `${description}, today` : description}
