@@ -1,7 +1,7 @@
 import { useStore } from 'jotai';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { useForegroundListener } from '@/common/use-foreground-listener';
 import { servicesAtom } from '@/store/app-store';
 import { syncInForeground } from '@/store/lifecycle';
 import { rearmAlarms, restoreAlarms } from '@/store/rearm';
@@ -39,15 +39,11 @@ function useSchedulerChanges(): void {
 
 function useForegroundRefresh(): void {
   const store = useStore();
-  useEffect(() => {
+  useEffect(() => void syncInForeground(store), [store]);
+  useForegroundListener(() => {
+    void restoreAlarms(store);
     void syncInForeground(store);
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') return;
-      void restoreAlarms(store);
-      void syncInForeground(store);
-    });
-    return () => subscription.remove();
-  }, [store]);
+  });
 }
 
 /** Keeps the store current while the app is open: as time passes, on scheduler changes, and on each foreground. */

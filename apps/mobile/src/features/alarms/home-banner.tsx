@@ -3,13 +3,10 @@ import { useAtomValue, useStore } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { useCommandRunner } from '@/common/use-command-runner';
-import { SYNC_FAILURE_MESSAGES } from '@/domain/sync-text';
+import { useHolidaySync } from '@/common/use-holiday-sync';
 import { restoreAlarms } from '@/store/rearm';
-import { missingHolidayYearAtom } from '@/store/schedule';
 import { acknowledgeEvents, requestPermission } from '@/store/scheduler-commands';
-import { isSyncingAtom, syncHolidays } from '@/store/sync';
 import { Banner } from '@/ui/banner';
-import { useToast } from '@/ui/toast-provider';
 
 import { homeBannerModelAtom, type BannerFix } from './home-banner-model';
 
@@ -18,20 +15,8 @@ const FAILURE_MESSAGE = 'That didn’t work. Please try again.';
 export function HomeBanner(): ReactElement | null {
   const store = useStore();
   const model = useAtomValue(homeBannerModelAtom);
-  const isSyncing = useAtomValue(isSyncingAtom);
+  const { isSyncing, startSync } = useHolidaySync();
   const runCommand = useCommandRunner();
-  const showToast = useToast();
-
-  async function syncAndReport(): Promise<void> {
-    const result = await runCommand(syncHolidays);
-    if (result === null || result === 'superseded') return;
-    const missingYear = store.get(missingHolidayYearAtom);
-    const successMessage =
-      missingYear === null
-        ? 'Holidays updated'
-        : `${missingYear} isn’t available yet. Alarms will ring on its holidays.`;
-    showToast({ message: result === 'ok' ? successMessage : SYNC_FAILURE_MESSAGES[result] });
-  }
 
   async function applyFix(fix: BannerFix): Promise<unknown> {
     switch (fix) {
@@ -40,7 +25,7 @@ export function HomeBanner(): ReactElement | null {
       case 'acknowledge':
         return runCommand(acknowledgeEvents, FAILURE_MESSAGE);
       case 'sync':
-        return syncAndReport();
+        return startSync();
       case 'changeCity':
         return router.navigate('/city');
       case 'review':

@@ -4,6 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 
 import { StatusRow } from '@/common/status-row';
+import { useHolidaySync } from '@/common/use-holiday-sync';
 import { formatDate } from '@/domain/format';
 import { schedulerStateAtom } from '@/store/scheduler-atoms';
 import { todayAtom } from '@/store/time';
@@ -11,7 +12,6 @@ import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/row-group';
 
 import { holidayCoverageAtom } from './readiness-state';
-import { useHolidaySync } from './use-holiday-sync';
 
 /** How far ahead the holidays are downloaded and, on iOS, the alarms are armed. */
 export function CoverageRows(): ReactElement {

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { useCommandRunner } from '@/common/use-command-runner';
+import { useHolidaySync } from '@/common/use-holiday-sync';
 import { HOLIDAY_MODES } from '@/domain/alarm';
 import { HOLIDAY_MODE_NAMES } from '@/domain/alarm-text';
 import { capitalize } from '@/domain/format';
@@ -21,8 +22,6 @@ import { SectionHeading } from '@/ui/section-heading';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
-
-import { useHolidaySync } from './use-holiday-sync';
 
 const SYNC_TITLE = 'Re-sync holidays';
 const HOLIDAY_MODE_TITLE = 'Default holiday mode for new alarms';

@@ -1,14 +1,18 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useStore } from 'jotai';
 
-import { useCommandRunner } from '@/common/use-command-runner';
 import { SYNC_FAILURE_MESSAGES } from '@/domain/sync-text';
+import { missingHolidayYearAtom } from '@/store/schedule';
 import { settingsAtom } from '@/store/stored-data';
 import { isSyncingAtom, syncHolidays } from '@/store/sync';
 import { useToast } from '@/ui/toast-provider';
 
+import { useCommandRunner } from './use-command-runner';
+
 type HolidaySync = { isSyncing: boolean; failureMessage: string | null; startSync: () => void };
 
+/** `startSync` syncs the holidays and reports the result in a toast. */
 export function useHolidaySync(): HolidaySync {
+  const store = useStore();
   const runCommand = useCommandRunner();
   const showToast = useToast();
   const isSyncing = useAtomValue(isSyncingAtom);
@@ -17,7 +21,12 @@ export function useHolidaySync(): HolidaySync {
   async function syncAndReport(): Promise<void> {
     const result = await runCommand(syncHolidays);
     if (result === null || result === 'superseded') return;
-    showToast({ message: result === 'ok' ? 'Holidays updated' : SYNC_FAILURE_MESSAGES[result] });
+    const missingYear = store.get(missingHolidayYearAtom);
+    const successMessage =
+      missingYear === null
+        ? 'Holidays updated'
+        : `${missingYear} isn’t available yet. Alarms will ring on its holidays.`;
+    showToast({ message: result === 'ok' ? successMessage : SYNC_FAILURE_MESSAGES[result] });
   }
 
   return {
