@@ -91,7 +91,7 @@ export const states: PreviewState[] = [
   },
   {
     name: 'alarms-swipe-revealed',
-    expectedClippedText: /6:30|am|Work|·|Weekdays|Next|Wed 27 Jan|—|Australia Day/,
+    isMidSwipe: true,
     async enter(preview) {
       await preview.openRoute('/', { alarms: WORK_AND_PARKRUN });
       await dragFirstAlarm(preview, 0.4);

@@ -11,8 +11,8 @@ export type PreviewState = {
   name: string;
   /** Replaces the 390 × 844 window, for example with the area above an open keyboard. */
   viewport?: ViewportSize;
-  /** Matches text that this state cuts off by design, such as a row that is swiped aside. */
-  expectedClippedText?: RegExp;
+  /** A row is dragged partly off screen, so its text is clipped and no longer matches its accessible name. */
+  isMidSwipe?: boolean;
   enter(preview: Preview): Promise<void>;
 };
 
