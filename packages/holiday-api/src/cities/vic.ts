@@ -52,6 +52,6 @@ export const VIC_CITIES = defineCities('VIC', [
   { name: 'Wangaratta' },
   { name: 'Warragul', aliases: ['Drouin'] },
   { name: 'Warrnambool', regionIds: ['warrnambool'] },
-  { name: 'Wodonga', regionIds: ['wodonga'], areaNote: "Victorian holidays, not Albury's" },
+  { name: 'Wodonga', regionIds: ['wodonga'], areaNote: 'Victorian holidays, not Albury’s' },
   { name: 'Elsewhere in Victoria', regionIds: ['elsewhere-in-victoria'], areaNote: 'Local days may differ' },
 ]);
