@@ -3,7 +3,9 @@ import path from 'node:path';
 
 import { XML } from 'expo/config-plugins';
 
-import { listDefinedResources, listKotlinClasses, listReferencedResources } from './android-resources';
+import { getDayLink } from '@/domain/notifications/day-link';
+
+import { listDefinedResources, listFiles, listKotlinClasses, listReferencedResources } from './android-resources';
 import { runPrebuild } from './run-prebuild';
 
 const MODULE_NAME = 'alarm-clock';
@@ -95,8 +97,36 @@ test('a release build does not allow cleartext traffic', async () => {
   expect(await readApplicationAttributes()).not.toHaveProperty(['android:usesCleartextTraffic']);
 });
 
+test('the scheme of the links in notifications opens the main activity', async () => {
+  const [{ activity }] = (await readManifest(projectDirectories.app)).application;
+
+  const dataElements = activity[0]['intent-filter'].flatMap((filter) => filter.data ?? []);
+  const protocols = dataElements.map(({ $ }) => `${$['android:scheme']}:`);
+
+  expect(protocols).toContain(new URL(getDayLink('2027-01-26')).protocol);
+});
+
 test('the minimum SDK version is 28', () => {
   expect(prebuild.readFile('gradle.properties')).toMatch(/^android\.minSdkVersion=28$/m);
+});
+
+// Before the first unlock, MainApplication.onCreate runs ahead of each receiver and cannot use the app's storage.
+test('native libraries load from the APK, so SoLoader needs no writable directory', () => {
+  expect(prebuild.readFile('gradle.properties')).toMatch(/^expo\.useLegacyPackaging=false$/m);
+});
+
+test('only the development launcher adds a listener to MainApplication.onCreate', () => {
+  const hasApplicationListener = ({ sourceDir }) =>
+    listFiles(getSourceSet(sourceDir))
+      .filter((filePath) => /Package\.(java|kt)$/.test(filePath))
+      .some((filePath) => readFileSync(filePath, 'utf8').includes('createApplicationLifecycleListeners'));
+
+  const packageNames = linkedModules
+    .filter(({ projects }) => projects.some(hasApplicationListener))
+    .map(({ packageName }) => packageName);
+
+  // expo-modules-core only declares the method. The launcher's release variant returns no listener.
+  expect(packageNames.sort()).toEqual(['expo-dev-launcher', 'expo-modules-core']);
 });
 
 test('the launcher icon has a monochrome layer', () => {
