@@ -64,4 +64,10 @@ module.exports = [
       'no-restricted-globals': ['error', { name: 'Date', message: 'Hermes caches the time zone. Use Clock.' }],
     },
   },
+  {
+    files: [`${SOURCE_DIRECTORY}/**`, 'packages/**'],
+    rules: {
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it. Copy, then sort.' }],
+    },
+  },
 ];
