@@ -15,13 +15,25 @@ export const MONDAY_TO_FRIDAY: readonly Weekday[] = [1, 2, 3, 4, 5];
 const MINUTES_PER_DAY = 24 * 60;
 const calendar = new GregorianCalendar();
 
+// Without a JIT these conversions dominate every calendar loop, and each alarm converts the same few hundred dates.
+const dayNumbersByDate = new Map<LocalDate, number>();
+const datesByDayNumber = new Map<number, LocalDate>();
+
+function cacheConversion(date: LocalDate, dayNumber: number): { date: LocalDate; dayNumber: number } {
+  dayNumbersByDate.set(date, dayNumber);
+  datesByDayNumber.set(dayNumber, date);
+  return { date, dayNumber };
+}
+
 /** Returns the Julian day number of `date`, on which day arithmetic is integer arithmetic. */
 export function toDayNumber(date: LocalDate): number {
-  return calendar.toJulianDay(parseDate(date));
+  return dayNumbersByDate.get(date) ?? cacheConversion(date, calendar.toJulianDay(parseDate(date))).dayNumber;
 }
 
 export function fromDayNumber(dayNumber: number): LocalDate {
-  return calendar.fromJulianDay(dayNumber).toString();
+  return (
+    datesByDayNumber.get(dayNumber) ?? cacheConversion(calendar.fromJulianDay(dayNumber).toString(), dayNumber).date
+  );
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
