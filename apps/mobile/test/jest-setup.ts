@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 jest.mock(
@@ -15,3 +17,8 @@ jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
 // expo-router's test helper installs Reanimated's legacy mock, whose shared values lack the listeners that
 // gesture-handler needs. Reanimated itself runs under Jest.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+// The preset's mock resolves to false instead of a duration.
+beforeEach(() => {
+  jest.mocked(AccessibilityInfo.getRecommendedTimeoutMillis).mockImplementation(async (timeoutMs) => timeoutMs);
+});

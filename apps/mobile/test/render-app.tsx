@@ -88,9 +88,9 @@ export function prepareApp(options: TestAppOptions = {}) {
 export async function launchApp(app: TestApp, url = '/') {
   jest.mocked(AppState.addEventListener).mockClear();
   const wrapper = ({ children }: PropsWithChildren) => <AppProviders services={app.services}>{children}</AppProviders>;
-  const { getPathname } = await renderRouter(ROUTES_DIRECTORY, { initialUrl: url, wrapper });
+  const { getPathname, getRouterState } = await renderRouter(ROUTES_DIRECTORY, { initialUrl: url, wrapper });
   await flushUpdates();
-  return { ...app, getPathname };
+  return { ...app, getPathname, getRouterState };
 }
 
 export async function renderApp({ url, ...options }: TestAppOptions & { url?: string } = {}) {

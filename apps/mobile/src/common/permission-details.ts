@@ -4,7 +4,7 @@ import AlarmClockCheck from 'lucide-react-native/icons/alarm-clock-check';
 import Bell from 'lucide-react-native/icons/bell';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
-import type { PermissionName, PermissionStatus } from '@/domain/scheduler-state';
+import { isPermissionMissing, type PermissionName, type PermissionStatus } from '@/domain/scheduler-state';
 import type { AlarmScheduler } from '@/services/alarm-scheduler';
 import { servicesAtom } from '@/store/app-store';
 import { permissionsAtom } from '@/store/scheduler-atoms';
@@ -46,7 +46,7 @@ export const permissionDetailsAtom = atom((get): PermissionDetails[] => {
 });
 
 export const missingPermissionsAtom = atom((get) =>
-  get(permissionDetailsAtom).filter(({ status }) => status !== 'granted'),
+  get(permissionDetailsAtom).filter(({ status }) => isPermissionMissing(status)),
 );
 
 export const PERMISSION_REQUEST_FAILURE_MESSAGE = 'Couldn’t ask for that permission. Please try again.';

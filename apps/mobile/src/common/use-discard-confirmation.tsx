@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 
-import { closeScreen } from './close-screen';
+import { useCloseScreen } from './use-close-screen';
 
 type DiscardConfirmation = {
   discardDialog: ReactElement;
@@ -13,6 +13,7 @@ type DiscardConfirmation = {
 
 /** Asks before Close, Android back, the iOS back gesture or a link removes an editor that has unsaved changes. */
 export function useDiscardConfirmation(hasChanges: boolean): DiscardConfirmation {
+  const closeScreen = useCloseScreen();
   const [isClosing, setIsClosing] = useState(false);
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
   const disablePrevention = usePreventRemove(hasChanges && !isClosing, ({ repeat }) =>
@@ -38,7 +39,7 @@ export function useDiscardConfirmation(hasChanges: boolean): DiscardConfirmation
       message="What you’ve changed here hasn’t been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
-      isDestructive
+
       onConfirm={discardChanges}
       onCancel={() => setBlockedNavigation(null)}
     />

@@ -93,3 +93,8 @@ export function searchCities(index: CityIndex, query: string): CityMatch[] {
     .sort((first, second) => first.rank - second.rank)
     .map(({ city, alias }) => ({ city, alias }));
 }
+
+/** Returns whether `cityName` is an "Elsewhere in <state>" entry, which has no regional holidays. */
+export function isElsewhereEntry(cityName: string | null): boolean {
+  return cityName?.startsWith('Elsewhere in ') ?? false;
+}

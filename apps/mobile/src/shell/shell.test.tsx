@@ -67,3 +67,14 @@ test('a launch that failed on the database succeeds on retry', async () => {
 
   expect(screen.getByRole('tab', { name: 'Alarms' })).toBeOnTheScreen();
 });
+
+test('a ring can be dismissed after a launch that failed on the database', async () => {
+  const app = await prepareApp({ alarms: [{}] });
+  app.clock.advanceTo('2027-01-27T06:30');
+  app.sqlite.run('ALTER TABLE alarms RENAME TO unavailable');
+  await launchApp(app);
+
+  await pressButton('Dismiss alarm');
+
+  expect(app.alarmScheduler.soundingToneId).toBeNull();
+});

@@ -15,25 +15,26 @@ type ConfirmDialogProps = {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  isDestructive?: boolean;
+
   onConfirm: () => void;
   onCancel: () => void;
 };
 
+/** Asks before an action that destroys data. */
 export function ConfirmDialog({
   isVisible,
   title,
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
-  isDestructive,
+
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   const { colors } = useTheme();
 
   function confirmAction(): void {
-    if (isDestructive) playHaptic('delete');
+    playHaptic('delete');
     onConfirm();
   }
 
@@ -49,12 +50,7 @@ export function ConfirmDialog({
             <Text color="textSecondary">{message}</Text>
             <View style={styles.actions}>
               <Button label={cancelLabel} variant="tonal" onPress={onCancel} style={styles.action} />
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'destructive' : 'primary'}
-                onPress={confirmAction}
-                style={styles.action}
-              />
+              <Button label={confirmLabel} variant="destructive" onPress={confirmAction} style={styles.action} />
             </View>
           </ScrollView>
         </View>

@@ -46,7 +46,7 @@ test('MultiChoiceChips reports values in option order', async () => {
 });
 
 test('a stepper at its maximum cannot increase', async () => {
-  await render(<Stepper label="snooze length" value={30} min={1} max={30} onChange={jest.fn()} />);
+  await render(<Stepper label="snooze length" value={30} min={1} max={30} formatValue={String} onChange={jest.fn()} />);
 
   expect(screen.getByRole('button', { name: 'Increase snooze length' })).toBeDisabled();
 });

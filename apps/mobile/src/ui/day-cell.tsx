@@ -11,7 +11,7 @@ import { radii, spacing, type ColorRole } from './tokens';
 /** Seven cells share one row of a 320 dp screen, which limits how far their text can scale. */
 export const DAY_CELL_MAX_FONT_SCALE = 1.15;
 
-type DayCellVariant = 'plain' | 'accent' | 'tonal' | 'dayOff';
+export type DayCellVariant = 'plain' | 'accent' | 'tonal' | 'dayOff';
 
 const VARIANT_COLORS: Record<DayCellVariant, { primary: ColorRole; secondary: ColorRole; background?: ColorRole }> = {
   plain: { primary: 'text', secondary: 'textSecondary' },

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 type OverlayModalProps = { isVisible: boolean; label: string; onClose: () => void; children: ReactNode };
 
-/** False hides every modal below it. A modal's window would cover a route opened later, such as the ringing screen. */
+/** False while another route covers the screen. A modal's window would cover that route, even the ringing screen. */
 export const ShowsModalsContext = createContext(true);
 
 /** A transparent edge-to-edge window. Android's back action calls `onClose`. */

@@ -1,4 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { BottomSheetModal } from './bottom-sheet-modal';
 import { Button } from './button';
@@ -6,6 +9,9 @@ import { ConfirmDialog } from './confirm-dialog';
 import { Text } from './text';
 import type { ToastContent } from './toast';
 import { ToastProvider, useToast } from './toast-provider';
+import { getToastTimeoutMs } from './toast-timeout';
+
+const UNDO_TOAST = { message: 'Alarm deleted', action: { label: 'Undo', onPress: jest.fn() } };
 
 function ToastButton({ content }: { content: ToastContent }) {
   const showToast = useToast();
@@ -67,4 +73,41 @@ test('a toast disappears after its timeout', async () => {
   await act(() => jest.advanceTimersByTime(4000));
 
   expect(toast).not.toBeOnTheScreen();
+});
+
+test('a toast stays for the timeout that Android recommends', async () => {
+  jest.mocked(AccessibilityInfo.getRecommendedTimeoutMillis).mockResolvedValue(60_000);
+  await renderToast(UNDO_TOAST);
+
+  await act(() => jest.advanceTimersByTimeAsync(59_000));
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
+test('a toast with an action stays longer under VoiceOver', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'ios');
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+
+  const timeoutMs = await getToastTimeoutMs(true).finally(() => platform.restore());
+
+  expect(timeoutMs).toBe(30_000);
+});
+
+test.each([
+  ['closes', 'ends', State.END, 1],
+  ['stays open', 'is cancelled', State.CANCELLED, 0],
+])('a sheet %s when a long drag %s', async (_outcome, _ending, finalState, expectedCallCount) => {
+  const onClose = jest.fn();
+  await render(
+    <BottomSheetModal isVisible title="Tone" onClose={onClose}>
+      <Text>Magpie</Text>
+    </BottomSheetModal>,
+  );
+
+  await act(async () => {
+    fireGestureHandler(getByGestureTestId('sheet-drag'), [{}, { state: finalState, translationY: 200 }]);
+    await jest.advanceTimersByTimeAsync(500);
+  });
+
+  expect(onClose).toHaveBeenCalledTimes(expectedCallCount);
 });

@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -18,6 +18,13 @@ type SearchFieldProps = {
 export function SearchField({ label, value, onChangeText, onFocusChange }: SearchFieldProps): ReactElement {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(() => {
+    if (!isFocused) return;
+    // Android's back action hides the keyboard and leaves the field focused.
+    const subscription = Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, [isFocused]);
 
   function updateFocus(hasFocus: boolean): void {
     setIsFocused(hasFocus);

@@ -14,10 +14,10 @@ type StepperProps = {
   min: number;
   max: number;
   onChange: (value: number) => void;
-  formatValue?: (value: number) => string;
+  formatValue: (value: number) => string;
 };
 
-export function Stepper({ label, value, min, max, onChange, formatValue = String }: StepperProps): ReactElement {
+export function Stepper({ label, value, min, max, onChange, formatValue }: StepperProps): ReactElement {
   function changeValue(newValue: number): void {
     playHaptic('selection');
     AccessibilityInfo.announceForAccessibility(formatValue(newValue));

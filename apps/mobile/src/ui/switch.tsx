@@ -8,9 +8,9 @@ import { useTheme } from './theme';
 import { radii } from './tokens';
 import { useSelectionProgress } from './use-selection-progress';
 
-type SwitchProps = { label: string; value: boolean; onChange: (value: boolean) => void; isDisabled?: boolean };
+type SwitchProps = { label: string; value: boolean; onChange: (value: boolean) => void };
 
-export function Switch({ label, value, onChange, isDisabled }: SwitchProps): ReactElement {
+export function Switch({ label, value, onChange }: SwitchProps): ReactElement {
   const { colors } = useTheme();
   const progress = useSelectionProgress(value);
   const trackStyle = useAnimatedStyle(() => ({
@@ -35,7 +35,7 @@ export function Switch({ label, value, onChange, isDisabled }: SwitchProps): Rea
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={isDisabled}
+
       onPress={toggleValue}
       style={styles.target}
     >

@@ -3,9 +3,7 @@ import { Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { Toast, type ToastContent } from './toast';
-
-const MESSAGE_TIMEOUT_MS = 4000;
-const ACTION_TIMEOUT_MS = 8000;
+import { getToastTimeoutMs } from './toast-timeout';
 
 type ShowToast = (content: ToastContent) => void;
 
@@ -17,8 +15,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     if (!content) return;
-    const timeoutId = setTimeout(() => setContent(null), content.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
-    return () => clearTimeout(timeoutId);
+    // The timer of a replaced toast leaves its successor alone.
+    const hideToast = (): void => setContent((current) => (current === content ? null : current));
+    void getToastTimeoutMs(content.action !== undefined).then((timeoutMs) => setTimeout(hideToast, timeoutMs));
   }, [content]);
 
   return (

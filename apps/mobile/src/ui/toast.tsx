@@ -8,7 +8,7 @@ import { FLOATING_ACTION_BUTTON_CLEARANCE } from './floating-action-button';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { FLOATING_SHADOW, radii, sizes, spacing } from './tokens';
-import { fadeTransitions } from './transitions';
+import { fadeInTransition } from './transitions';
 import { useAnnouncement } from './use-announcement';
 
 export type ToastContent = { message: string; action?: { label: string; onPress: () => void } };
@@ -26,7 +26,7 @@ export function Toast({ message, action, onDismiss }: ToastContent & { onDismiss
   return (
     <View style={[styles.container, { bottom: insets.bottom + sizes.tabBar + FLOATING_ACTION_BUTTON_CLEARANCE }]}>
       <Animated.View
-        entering={fadeTransitions.entering}
+        entering={fadeInTransition}
         style={[styles.toast, !action && styles.passThrough, { backgroundColor: colors.inverseSurface }]}
       >
         <Text role="status" variant="secondary" weight="medium" color="inverseText" style={styles.message}>

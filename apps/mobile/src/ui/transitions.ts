@@ -1,12 +1,9 @@
-import { FadeIn, FadeOut, LinearTransition, ReduceMotion } from 'react-native-reanimated';
+import { FadeIn, LinearTransition, ReduceMotion } from 'react-native-reanimated';
 
 import { motion } from './tokens';
 
-/** Props for an `Animated.View` that fades in and out. Fades also run with reduced motion. */
-export const fadeTransitions = {
-  entering: FadeIn.duration(motion.fadeMs).reduceMotion(ReduceMotion.Never),
-  exiting: FadeOut.duration(motion.fadeMs).reduceMotion(ReduceMotion.Never),
-};
+/** The `entering` animation of a view. A fade also runs with reduced motion. */
+export const fadeInTransition = FadeIn.duration(motion.fadeMs).reduceMotion(ReduceMotion.Never);
 
 /** Springs a view to its new position when a sibling is inserted or removed. */
 export const layoutTransition = LinearTransition.springify(motion.spring.duration).dampingRatio(

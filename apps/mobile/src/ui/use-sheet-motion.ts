@@ -27,14 +27,16 @@ export function useSheetMotion(onClose: () => void): SheetMotion {
   }
 
   const dragGesture = usePanGesture({
+    testID: 'sheet-drag',
     activeOffsetY: 8,
     onUpdate: ({ translationY }) => {
       'worklet';
       offsetY.set(Math.max(0, translationY));
     },
-    onDeactivate: ({ translationY, velocityY }) => {
+    onDeactivate: ({ translationY, velocityY, canceled }) => {
       'worklet';
-      if (translationY > CLOSE_DISTANCE_DP || velocityY > CLOSE_VELOCITY_DP_PER_SECOND) scheduleOnRN(closeSheet);
+      const isPastThreshold = translationY > CLOSE_DISTANCE_DP || velocityY > CLOSE_VELOCITY_DP_PER_SECOND;
+      if (isPastThreshold && !canceled) scheduleOnRN(closeSheet);
       else offsetY.set(withSpring(0, SHEET_SPRING));
     },
   });

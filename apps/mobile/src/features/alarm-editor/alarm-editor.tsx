@@ -1,15 +1,21 @@
 import isEqual from 'fast-deep-equal';
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useStore } from 'jotai';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { closeScreen } from '@/common/close-screen';
+import { DeleteButton } from '@/common/delete-button';
+import { useCloseScreen } from '@/common/use-close-screen';
 import { useDiscardConfirmation } from '@/common/use-discard-confirmation';
+import { useEditorCommand } from '@/common/use-editor-command';
 import { useServices } from '@/common/use-services';
+import { useTimeFormatter } from '@/common/use-time-formatter';
 import type { AlarmDraft } from '@/domain/alarm';
+import { getUnfinishedOnceRing } from '@/domain/alarm-status';
 import { validateAlarmDraft } from '@/domain/alarm-validation';
-import { schedulerStateAtom } from '@/store/scheduler-atoms';
+import { hasFieldErrors } from '@/domain/validation';
+import { deleteAlarm, getAlarmDraftErrors, saveAlarm } from '@/store/alarm-commands';
+import { alarmStatusesAtom } from '@/store/schedule';
 import { nowAtom } from '@/store/time';
 import { Button } from '@/ui/button';
 import { playHaptic } from '@/ui/haptics';
@@ -19,53 +25,74 @@ import { RowGroup } from '@/ui/row-group';
 import { Switch } from '@/ui/switch';
 
 import { AlarmForm } from './alarm-form';
-import { DeleteAlarmButton } from './delete-alarm-button';
 import { HolidayFields } from './holiday-fields';
 import { LabelRow } from './label-row';
 import { NextRingLine } from './next-ring-line';
 import { RepeatFields } from './repeat-fields';
+import { getSaveMessage } from './save-message';
 import { SnoozeRow } from './snooze-row';
 import { TimeButton } from './time-button';
 import { ToneRow } from './tone-row';
-import { useEditorCommands } from './use-editor-commands';
 
 type AlarmEditorProps = { alarmId: string; initialDraft: AlarmDraft; isNew: boolean };
 
 export function AlarmEditor({ alarmId, initialDraft, isNew }: AlarmEditorProps): ReactElement {
+  const store = useStore();
+  const formatTime = useTimeFormatter();
   const { alarmScheduler } = useServices();
+  const closeScreen = useCloseScreen();
   const now = useAtomValue(nowAtom);
-  const activeRing = useAtomValue(schedulerStateAtom).activeRings.find((ring) => ring.alarmId === alarmId);
+  const status = useAtomValue(alarmStatusesAtom).find(({ alarm }) => alarm.id === alarmId);
   const [draft, setDraft] = useState(initialDraft);
   const [invalidSaveCount, setInvalidSaveCount] = useState(0);
   const { discardDialog, closeWithoutConfirmation } = useDiscardConfirmation(!isEqual(draft, initialDraft));
-  const { isSaving, saveDraft, deleteEditedAlarm } = useEditorCommands(alarmId, {
-    onDone: closeWithoutConfirmation,
-    onInvalid: () => {
-      playHaptic('error');
-      setInvalidSaveCount((count) => count + 1);
-    },
-  });
+  const { isBusy, runEditorCommand } = useEditorCommand(closeWithoutConfirmation);
 
   function submitDraft(): void {
     Keyboard.dismiss();
-    void saveDraft(draft);
+    if (hasFieldErrors(getAlarmDraftErrors(store, alarmId, draft))) {
+      playHaptic('error');
+      setInvalidSaveCount((count) => count + 1);
+      return;
+    }
+    void runEditorCommand({
+      run: () => saveAlarm(store, alarmId, draft),
+      getSuccessMessage: () => getSaveMessage(store, alarmId),
+      failureMessage: 'Couldn’t save this alarm. Please try again.',
+    });
+  }
+
+  function deleteEditedAlarm(): void {
+    void runEditorCommand({
+      run: () => deleteAlarm(store, alarmId),
+      getSuccessMessage: () => 'Alarm deleted',
+      failureMessage: 'Couldn’t delete this alarm. Please try again.',
+    });
   }
 
   return (
     <AlarmForm
-      errors={validateAlarmDraft(draft, now, activeRing)}
+      errors={validateAlarmDraft(draft, now, status && getUnfinishedOnceRing(status))}
       invalidSaveCount={invalidSaveCount}
       header={
         <ModalHeader
           title={isNew ? 'New alarm' : 'Edit alarm'}
           onClose={closeScreen}
-          action={!isNew && <DeleteAlarmButton draft={initialDraft} onConfirm={() => void deleteEditedAlarm()} />}
+          action={
+            !isNew && (
+              <DeleteButton
+                noun="alarm"
+                consequence={`Your ${formatTime(initialDraft.time)} alarm won’t ring again.`}
+                onConfirm={deleteEditedAlarm}
+              />
+            )
+          }
         />
       }
       footer={
         <>
           <NextRingLine alarmId={alarmId} draft={draft} />
-          <Button label="Save" isBusy={isSaving} onPress={submitDraft} />
+          <Button label="Save" isBusy={isBusy} onPress={submitDraft} />
           {discardDialog}
         </>
       }

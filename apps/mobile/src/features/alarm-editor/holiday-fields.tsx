@@ -2,10 +2,12 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 
 import { TimePicker } from '@/common/pickers';
+import { usePicker } from '@/common/use-picker';
 import { useTimeFormatter } from '@/common/use-time-formatter';
 import { HOLIDAY_MODES, usesAltTime } from '@/domain/alarm';
 import { setHolidayMode } from '@/domain/alarm-draft';
 import { HOLIDAY_MODE_NAMES } from '@/domain/alarm-text';
+import { FieldRow, fieldRowStyles } from '@/ui/field-row';
 import { ListRow } from '@/ui/list-row';
 import { RowPanel } from '@/ui/row-panel';
 import { SegmentedControl } from '@/ui/segmented-control';
@@ -13,8 +15,6 @@ import { SegmentedControl } from '@/ui/segmented-control';
 import { ActionPanel } from './action-panel';
 import { FormError } from './alarm-form';
 import type { FieldProps } from './field-props';
-import { FieldRow, fieldRowStyles } from './field-row';
-import { usePicker } from './use-picker';
 
 const HOLIDAY_OPTIONS = HOLIDAY_MODES.map((mode) => ({ value: mode, label: HOLIDAY_MODE_NAMES[mode] }));
 const DAY_OFF_OPTIONS = HOLIDAY_OPTIONS.map((option) => ({ ...option, accessibleName: `${option.label} on days off` }));

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
 import { MAX_LABEL_LENGTH } from '@/domain/alarm-validation';
 import { countCharacters, normalizeText } from '@/domain/validation';
+import { FieldRow, fieldRowStyles } from '@/ui/field-row';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
@@ -12,7 +13,6 @@ import { useIsLargeFont } from '@/ui/use-is-large-font';
 
 import { FormError, useAlarmForm, type ViewInstance } from './alarm-form';
 import type { FieldProps } from './field-props';
-import { FieldRow, fieldRowStyles } from './field-row';
 
 export function LabelRow({ draft, onChange }: FieldProps): ReactElement {
   const { colors } = useTheme();

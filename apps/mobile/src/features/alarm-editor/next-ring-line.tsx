@@ -1,5 +1,6 @@
 import { atom, useAtomValue } from 'jotai';
 import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useTimeFormatter } from '@/common/use-time-formatter';
 import type { AlarmDraft } from '@/domain/alarm';
@@ -71,14 +72,11 @@ export function NextRingLine({ alarmId, draft }: { alarmId: string; draft: Alarm
   const getOutcome = useAtomValue(outcomeGetterAtom);
   const outcome = useMemo(() => getOutcome(alarmId, draft), [getOutcome, alarmId, draft]);
   return (
-    <Text
-      aria-live="polite"
-      variant="secondary"
-      color="textSecondary"
-      align="center"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-    >
-      <OutcomeText {...outcome} />
-    </Text>
+    // React Native supports `aria-live` on a View, and ignores it on a Text.
+    <View aria-live="polite" collapsable={false}>
+      <Text variant="secondary" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <OutcomeText {...outcome} />
+      </Text>
+    </View>
   );
 }

@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 
 import { DatePicker } from '@/common/pickers';
+import { usePicker } from '@/common/use-picker';
 import { REPEAT_MODES, type RepeatMode } from '@/domain/alarm';
 import { getOnceDate, setRepeatMode } from '@/domain/alarm-draft';
 import { formatDate, getShortWeekdayName, getWeekdayName } from '@/domain/format';
@@ -10,15 +11,14 @@ import { WEEKDAYS } from '@/domain/local-time';
 import { settingsAtom } from '@/store/stored-data';
 import { nowAtom, todayAtom } from '@/store/time';
 import { ChoiceChips } from '@/ui/choice-chips';
+import { FieldRow, fieldRowStyles } from '@/ui/field-row';
 import { ListRow } from '@/ui/list-row';
 import { MultiChoiceChips } from '@/ui/multi-choice-chips';
 import { RowPanel } from '@/ui/row-panel';
 
 import { FormError } from './alarm-form';
 import type { FieldProps } from './field-props';
-import { FieldRow, fieldRowStyles } from './field-row';
 import { RosterFields } from './roster/roster-fields';
-import { usePicker } from './use-picker';
 
 const REPEAT_MODE_NAMES: Record<RepeatMode, string> = {
   weekdays: 'Weekdays',

@@ -59,13 +59,23 @@ describe('saving', () => {
     expect(app.alarmScheduler.plans).toMatchObject([{ alarmId: 'alarm-1' }]);
   });
 
-  test('a failed save is reported, and a retry stores the same draft', async () => {
+  async function failToSave() {
     const app = await renderApp({ url: NEW_URL });
     await enterText('Label', 'Work');
     app.sqlite.run('PRAGMA query_only = ON');
     await pressButton('Save');
-    expect(screen.getByText('Couldn’t save this alarm. Please try again.')).toBeOnTheScreen();
     app.sqlite.run('PRAGMA query_only = OFF');
+    return app;
+  }
+
+  test('a failed save is reported', async () => {
+    await failToSave();
+
+    expect(screen.getByText('Couldn’t save this alarm. Please try again.')).toBeOnTheScreen();
+  });
+
+  test('a retry after a failed save stores the same draft', async () => {
+    const app = await failToSave();
 
     await pressButton('Save');
 

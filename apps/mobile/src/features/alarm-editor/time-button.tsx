@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TimePicker } from '@/common/pickers';
+import { usePicker } from '@/common/use-picker';
 import { formatTime, getTimeParts } from '@/domain/format';
 import { uses24HourFormatAtom } from '@/store/time';
 import { Pressable } from '@/ui/pressable';
@@ -11,7 +12,6 @@ import { TimeText } from '@/ui/time-text';
 import { radii, spacing } from '@/ui/tokens';
 
 import type { FieldProps } from './field-props';
-import { usePicker } from './use-picker';
 
 export function TimeButton({ draft, onChange }: FieldProps): ReactElement {
   const { colors } = useTheme();

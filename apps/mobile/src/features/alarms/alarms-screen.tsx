@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { isElsewhereEntry } from '@/domain/city-search';
 import { isAlarmPermissionMissingAtom } from '@/store/scheduler-atoms';
 import { settingsAtom } from '@/store/stored-data';
 import { Button } from '@/ui/button';
@@ -14,7 +15,7 @@ import { FLOATING_ACTION_BUTTON_CLEARANCE, FloatingActionButton } from '@/ui/flo
 import { Screen } from '@/ui/screen';
 import { TabHeader } from '@/ui/tab-header';
 import { spacing } from '@/ui/tokens';
-import { fadeTransitions, layoutTransition } from '@/ui/transitions';
+import { fadeInTransition, layoutTransition } from '@/ui/transitions';
 
 import { alarmCardModelsAtom, type AlarmCardModel } from './alarm-card-model';
 import { AlarmRow } from './alarm-row';
@@ -29,7 +30,7 @@ function openNewAlarm(): void {
 
 function renderAlarmRow({ item }: { item: AlarmCardModel }): ReactElement {
   return (
-    <Animated.View entering={fadeTransitions.entering}>
+    <Animated.View entering={fadeInTransition}>
       <AlarmRow model={item} />
     </Animated.View>
   );
@@ -48,7 +49,7 @@ function ListHeader(): ReactElement {
 }
 
 function NoAlarms({ cityName }: { cityName: string }): ReactElement {
-  const holidaysText = cityName.startsWith('Elsewhere') ? 'your state’s' : `${cityName}’s`;
+  const holidaysText = isElsewhereEntry(cityName) ? 'your state’s' : `${cityName}’s`;
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.emptyContent}>
       <HomeBanner />

@@ -58,9 +58,10 @@ function getAlarmLimitBanner(get: Getter): HomeBannerModel | null {
 function getHolidayBanner(get: Getter): HomeBannerModel | null {
   const settings = get(settingsAtom);
   if (getLastSyncAt(settings) === null) {
-    const isCityUnsupported = settings.syncFailure === 'cityNotSupported';
-    const [fixLabel, fix] = isCityUnsupported ? (['Change city', 'changeCity'] as const) : (['Sync', 'sync'] as const);
-    return { tone: 'warning', message: 'Holidays not synced', fixLabel, fix };
+    const banner = { tone: 'warning', message: 'Holidays not synced' } as const;
+    return settings.syncFailure === 'cityNotSupported'
+      ? { ...banner, fixLabel: 'Change city', fix: 'changeCity' }
+      : { ...banner, fixLabel: 'Sync', fix: 'sync' };
   }
   const year = get(missingHolidayYearAtom);
   return year === null

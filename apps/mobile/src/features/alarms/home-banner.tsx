@@ -15,7 +15,7 @@ const FAILURE_MESSAGE = 'That didn’t work. Please try again.';
 export function HomeBanner(): ReactElement | null {
   const store = useStore();
   const model = useAtomValue(homeBannerModelAtom);
-  const { isSyncing, startSync } = useHolidaySync();
+  const { isSyncing, runSync } = useHolidaySync();
   const runCommand = useCommandRunner();
 
   async function applyFix(fix: BannerFix): Promise<unknown> {
@@ -25,7 +25,7 @@ export function HomeBanner(): ReactElement | null {
       case 'acknowledge':
         return runCommand(acknowledgeEvents, FAILURE_MESSAGE);
       case 'sync':
-        return startSync();
+        return runSync();
       case 'changeCity':
         return router.navigate('/city');
       case 'review':

@@ -1,23 +1,10 @@
+import { describeCountdown, getNextSound, type NextSound } from '@/common/next-sound';
 import type { Alarm } from '@/domain/alarm';
 import type { AlarmStatus, Instant } from '@/domain/alarm-status';
 import type { DayAgenda } from '@/domain/day-agenda';
-import {
-  capitalize,
-  formatDate,
-  formatDuration,
-  formatRelativeDate,
-  formatTime,
-  getTimeParts,
-  type TimeParts,
-} from '@/domain/format';
-import {
-  addDays,
-  getDatePart,
-  getTimePart,
-  joinDateTime,
-  type LocalDate,
-  type LocalDateTime,
-} from '@/domain/local-time';
+import { capitalize, formatDate, formatRelativeDate, formatTime, getTimeParts, type TimeParts } from '@/domain/format';
+import { addDays, getDatePart, getTimePart, type LocalDate } from '@/domain/local-time';
+import type { Clock } from '@/services/clock';
 
 /** Before this time, the coming morning is today's. */
 const NIGHT_END_TIME = '04:00';
@@ -33,25 +20,14 @@ export type HomeSummaryInput = {
   statuses: readonly AlarmStatus[];
   getAgenda: (date: LocalDate) => DayAgenda;
   now: Instant;
-  convertToEpochMs: (dateTime: LocalDateTime) => number;
+  clock: Clock;
   uses24HourFormat: boolean;
 };
 
-type NextSound = { alarm: Alarm; dateTime: LocalDateTime; epochMs?: number; isSnooze: boolean };
-
-function findNextSound(statuses: readonly AlarmStatus[]): NextSound | undefined {
-  return statuses
-    .flatMap(({ alarm, activeRing, nextRing }): NextSound[] => {
-      if (activeRing?.snoozedUntil) return [{ alarm, dateTime: activeRing.snoozedUntil, isSnooze: true }];
-      if (nextRing === null) return [];
-      return [
-        { alarm, dateTime: joinDateTime(nextRing.date, nextRing.time), epochMs: nextRing.epochMs, isSnooze: false },
-      ];
-    })
-    .reduce<NextSound | undefined>(
-      (first, sound) => (first && first.dateTime <= sound.dateTime ? first : sound),
-      undefined,
-    );
+function findEarliestSound(statuses: readonly AlarmStatus[]): NextSound | undefined {
+  const sounds = statuses.flatMap((status) => getNextSound(status) ?? []);
+  const [earliestDateTime] = sounds.map(({ dateTime }) => dateTime).sort();
+  return sounds.find(({ dateTime }) => dateTime === earliestDateTime);
 }
 
 /** Returns today while its usual alarm time is still ahead, and otherwise tomorrow. */
@@ -78,19 +54,18 @@ function summarizeSound(sound: NextSound, input: HomeSummaryInput): HomeSummary 
   const dayName = formatRelativeDate(date, getDatePart(input.now.dateTime));
   const dayOffCaption = getDayOffCaption(input.getAgenda(date), dayName);
   const usualCaption = isWorkAlarm(sound.alarm) ? `${capitalize(dayName)} is a work day` : `Next alarm ${dayName}`;
-  // A snooze ends at a fraction of a minute that its local time omits, so both ends are whole minutes.
-  const startMs = sound.isSnooze ? input.convertToEpochMs(input.now.dateTime) : input.now.epochMs;
+
   return {
     variant: dayOffCaption === null ? 'workday' : 'dayOff',
     caption: sound.isSnooze ? 'Snoozed until' : (dayOffCaption ?? usualCaption),
     headline: getTimeParts(getTimePart(sound.dateTime), input.uses24HourFormat),
-    detail: `Rings in ${formatDuration((sound.epochMs ?? input.convertToEpochMs(sound.dateTime)) - startMs)}`,
+    detail: describeCountdown(sound, input.now, input.clock),
   };
 }
 
 /** Answers "when will I be woken, and why?" for the coming morning. */
 export function buildHomeSummary(input: HomeSummaryInput): HomeSummary {
-  const sound = findNextSound(input.statuses);
+  const sound = findEarliestSound(input.statuses);
   if (sound === undefined) {
     return input.statuses.length === 0
       ? { variant: 'dayOff', caption: 'No alarm is on', headline: 'All off', detail: 'Switch one on to be woken' }

@@ -18,7 +18,7 @@ const homeSummaryAtom = atom((get) =>
     statuses: get(alarmStatusesAtom),
     getAgenda: get(agendaGetterAtom),
     now: get(instantAtom),
-    convertToEpochMs: (dateTime) => get(servicesAtom).clock.convertToEpochMs(dateTime),
+    clock: get(servicesAtom).clock,
     uses24HourFormat: get(uses24HourFormatAtom),
   }),
 );

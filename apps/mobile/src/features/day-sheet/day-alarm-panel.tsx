@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TimePicker } from '@/common/pickers';
 import { useCommandRunner } from '@/common/use-command-runner';
+import { usePicker } from '@/common/use-picker';
 import { useTimeFormatter } from '@/common/use-time-formatter';
 import type { DateOverride } from '@/domain/alarm';
 import { getTimeParts } from '@/domain/format';
@@ -39,7 +40,7 @@ export function DayAlarmPanel({ model, date }: { model: DayAlarmModel; date: Loc
   const runCommand = useCommandRunner();
   const formatTime = useTimeFormatter();
   const uses24HourFormat = useAtomValue(uses24HourFormatAtom);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const picker = usePicker(confirmTime);
   const [error, setError] = useState<string | null>(null);
   const { alarm, time, status, reason, actions } = model;
 
@@ -50,12 +51,11 @@ export function DayAlarmPanel({ model, date }: { model: DayAlarmModel; date: Loc
 
   function runAction(action: DayAction): void {
     setError(null);
-    if (action === 'ringAt') setIsPickerOpen(true);
+    if (action === 'ringAt') picker.openPicker();
     else saveOverride(action === 'reset' ? null : { action });
   }
 
   function confirmTime(newTime: LocalTime): void {
-    setIsPickerOpen(false);
     if (joinDateTime(date, newTime) > refreshTime(store).dateTime) saveOverride({ action: 'ringAt', time: newTime });
     else setError(`${formatTime(newTime)} has already passed. Choose a later time.`);
   }
@@ -95,14 +95,7 @@ export function DayAlarmPanel({ model, date }: { model: DayAlarmModel; date: Loc
         ))}
       </View>
       <FieldError message={error} />
-      {isPickerOpen && (
-        <TimePicker
-          title="Time on this day"
-          value={time}
-          onConfirm={confirmTime}
-          onCancel={() => setIsPickerOpen(false)}
-        />
-      )}
+      {picker.isOpen && <TimePicker title="Time on this day" value={time} {...picker.handlers} />}
     </RowPanel>
   );
 }

@@ -4,8 +4,8 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import * as v from 'valibot';
 
-import { closeScreen } from '@/common/close-screen';
 import { NotFoundScreen } from '@/common/not-found-screen';
+import { useCloseScreen } from '@/common/use-close-screen';
 import { useTimeFormatter } from '@/common/use-time-formatter';
 import type { DayAgenda } from '@/domain/day-agenda';
 import { capitalize, formatLongDate, formatRelativeDate } from '@/domain/format';
@@ -30,6 +30,7 @@ function getSubtitle({ date, holidayName, dayOffName }: DayAgenda, today: LocalD
 }
 
 function DaySheet({ date }: { date: LocalDate }): ReactElement {
+  const closeScreen = useCloseScreen();
   const today = useAtomValue(todayAtom);
   const agenda = useAtomValue(agendaGetterAtom)(date);
   const isPermissionMissing = useAtomValue(isAlarmPermissionMissingAtom);

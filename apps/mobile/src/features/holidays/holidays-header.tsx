@@ -4,23 +4,20 @@ import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 
+import { useHolidaySync } from '@/common/use-holiday-sync';
 import { getLastSyncAt } from '@/domain/settings';
 import { formatSyncTime } from '@/domain/sync-text';
 import { settingsAtom } from '@/store/stored-data';
-import { isSyncingAtom } from '@/store/sync';
 import { todayAtom, uses24HourFormatAtom } from '@/store/time';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { TabHeader } from '@/ui/tab-header';
 
-import { useHolidayRefresh } from './use-holiday-refresh';
-
 export function HolidaysHeader(): ReactElement {
   const settings = useAtomValue(settingsAtom);
   const today = useAtomValue(todayAtom);
   const uses24HourFormat = useAtomValue(uses24HourFormatAtom);
-  const isSyncing = useAtomValue(isSyncingAtom);
-  const refreshHolidays = useHolidayRefresh();
+  const { isSyncing, runSync } = useHolidaySync({ showsFailureInline: true });
   const lastSyncAt = getLastSyncAt(settings);
   const syncText =
     lastSyncAt === null ? 'Not downloaded yet' : `Updated ${formatSyncTime(lastSyncAt, today, uses24HourFormat)}`;
@@ -37,7 +34,7 @@ export function HolidaysHeader(): ReactElement {
             size="small"
             variant="surface"
             isBusy={isSyncing}
-            onPress={() => void refreshHolidays()}
+            onPress={() => void runSync()}
           />
           <IconButton
             icon={Plus}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { addDays } from '@/domain/local-time';
@@ -249,6 +250,14 @@ describe('month view', () => {
   function swipeMonth(translationX: number) {
     return runExternally(() => fireGestureHandler(getByGestureTestId('month-swipe'), [{}, { translationX }]));
   }
+
+  test('paging announces the month', async () => {
+    await renderMonth();
+
+    await pressButton('Next month');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('February 2027');
+  });
 
   test('a work day shows its wake time', async () => {
     await renderMonth();

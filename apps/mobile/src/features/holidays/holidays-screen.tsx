@@ -3,6 +3,7 @@ import { atom, useAtomValue } from 'jotai';
 import { useMemo, useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
+import { useHolidaySync } from '@/common/use-holiday-sync';
 import { getMonthStart } from '@/domain/local-time';
 import { advisoriesAtom, daysOffAtom, holidaysAtom } from '@/store/stored-data';
 import { todayAtom } from '@/store/time';
@@ -20,7 +21,6 @@ import { buildMonthItems, buildUpcomingItems } from './list-items';
 import { MonthCalendar } from './month/month-calendar';
 import { MonthNote } from './month/month-note';
 import { SyncNotice } from './sync-notice';
-import { useHolidayRefresh } from './use-holiday-refresh';
 
 const ESTIMATED_ROW_HEIGHT = 74;
 
@@ -39,7 +39,7 @@ export function HolidaysScreen(): ReactElement {
   const { colors } = useTheme();
   const today = useAtomValue(todayAtom);
   const sources = useAtomValue(calendarSourcesAtom);
-  const refreshHolidays = useHolidayRefresh();
+  const { runSync } = useHolidaySync({ showsFailureInline: true });
   const [view, setView] = useState<'list' | 'month'>('list');
   const [chosenMonthStart, setChosenMonthStart] = useState(getMonthStart(today));
   const [isPullRefreshing, setIsPullRefreshing] = useState(false);
@@ -54,7 +54,7 @@ export function HolidaysScreen(): ReactElement {
 
   async function refreshByPull(): Promise<void> {
     setIsPullRefreshing(true);
-    await refreshHolidays();
+    await runSync();
     setIsPullRefreshing(false);
   }
 

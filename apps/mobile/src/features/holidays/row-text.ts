@@ -3,7 +3,7 @@ import type { Holiday } from '@workday-alarm/holiday-api';
 import type { DayAgenda } from '@/domain/day-agenda';
 import { countDaysOff } from '@/domain/day-off';
 import { formatCount, formatDate, formatTime } from '@/domain/format';
-import type { LocalDate } from '@/domain/local-time';
+import type { LocalDate, LocalTime } from '@/domain/local-time';
 
 import type { DateRange, DayOffRing } from './day-off-rings';
 
@@ -17,26 +17,24 @@ export type AlarmEffect = { text: string; isRinging: boolean };
 
 const NO_ALARM: AlarmEffect = { text: 'No alarm', isRinging: false };
 
+/** "Rings 6:30 am", or "Rings 6:30 am +2" where `ringCount` is 3. */
+function describeRings(firstTime: LocalTime, ringCount: number, uses24HourFormat: boolean): AlarmEffect {
+  const suffix = ringCount > 1 ? ` +${ringCount - 1}` : '';
+  return { text: `Rings ${formatTime(firstTime, uses24HourFormat)}${suffix}`, isRinging: true };
+}
+
 export function describeAgendaEffect(agenda: DayAgenda, uses24HourFormat: boolean): AlarmEffect {
   if (agenda.firstRingTime === null) {
     const hasPassedRing = agenda.entries.some(({ day }) => day.time !== null);
     return hasPassedRing ? { text: 'No more alarms', isRinging: false } : NO_ALARM;
   }
-  const otherRingCount = agenda.entries.filter(({ isUpcoming }) => isUpcoming).length - 1;
-  const suffix = otherRingCount > 0 ? ` +${otherRingCount}` : '';
-  return { text: `Rings ${formatTime(agenda.firstRingTime, uses24HourFormat)}${suffix}`, isRinging: true };
+  const ringCount = agenda.entries.filter(({ isUpcoming }) => isUpcoming).length;
+  return describeRings(agenda.firstRingTime, ringCount, uses24HourFormat);
 }
 
 export function describeDayOffEffect(rings: readonly DayOffRing[], uses24HourFormat: boolean): AlarmEffect {
   const [firstRing] = rings;
-  if (firstRing === undefined) return NO_ALARM;
-  const suffix = rings.length > 1 ? ` +${rings.length - 1}` : '';
-  return { text: `Rings ${formatTime(firstRing.time, uses24HourFormat)}${suffix}`, isRinging: true };
-}
-
-/** Returns the name of the day off or holiday that is in force on the agenda's date, or null on a work day. */
-export function getTimeOffName({ dayOffName, holidayName }: DayAgenda): string | null {
-  return dayOffName ?? holidayName;
+  return firstRing === undefined ? NO_ALARM : describeRings(firstRing.time, rings.length, uses24HourFormat);
 }
 
 /** "Until Fri 13 Aug · 2 days", or null for a single day. A range that began before `listedDate` names its start. */

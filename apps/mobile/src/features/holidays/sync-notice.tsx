@@ -3,9 +3,9 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useHolidaySync } from '@/common/use-holiday-sync';
 import { getLastSyncAt } from '@/domain/settings';
 import { settingsAtom } from '@/store/stored-data';
-import { isSyncingAtom } from '@/store/sync';
 import { nowAtom } from '@/store/time';
 import { Banner } from '@/ui/banner';
 import { EmptyState } from '@/ui/empty-state';
@@ -13,7 +13,6 @@ import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 
 import { getSyncNotice } from './sync-notice-model';
-import { useHolidayRefresh } from './use-holiday-refresh';
 
 const NEVER_SYNCED_TITLE = 'No holidays downloaded';
 
@@ -21,14 +20,13 @@ const NEVER_SYNCED_TITLE = 'No holidays downloaded';
 export function SyncNotice({ isPageEmpty }: { isPageEmpty: boolean }): ReactElement | null {
   const settings = useAtomValue(settingsAtom);
   const notice = getSyncNotice(settings, useAtomValue(nowAtom));
-  const isSyncing = useAtomValue(isSyncingAtom);
-  const refreshHolidays = useHolidayRefresh();
+  const { isSyncing, runSync } = useHolidaySync({ showsFailureInline: true });
   if (notice === null) return null;
 
   const { label, type } = notice.action;
   const action =
     type === 'sync'
-      ? { label, isBusy: isSyncing, onPress: () => void refreshHolidays() }
+      ? { label, isBusy: isSyncing, onPress: () => void runSync() }
       : { label, onPress: () => router.navigate('/city') };
   const isNeverSynced = getLastSyncAt(settings) === null;
 

@@ -1,10 +1,11 @@
 import { useAtomValue } from 'jotai';
 
+import { getTimeOffName } from '@/common/day-cell-content';
 import type { LocalDate } from '@/domain/local-time';
 import { agendaGetterAtom } from '@/store/schedule';
 import { todayAtom, uses24HourFormatAtom } from '@/store/time';
 
-import { describeAgendaEffect, getTimeOffName, type AlarmEffect } from './row-text';
+import { describeAgendaEffect, type AlarmEffect } from './row-text';
 
 type DateStatus = {
   isPast: boolean;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { closeScreen } from '@/common/close-screen';
+import { useCloseScreen } from '@/common/use-close-screen';
 import { KeyboardAvoidingContainer } from '@/ui/keyboard-avoiding-container';
 import { ModalHeader } from '@/ui/modal-header';
 import { Screen } from '@/ui/screen';
@@ -8,6 +8,8 @@ import { Screen } from '@/ui/screen';
 import { CityPicker } from './city-picker';
 
 export function ChangeCityScreen(): ReactElement {
+  const closeScreen = useCloseScreen();
+
   return (
     <KeyboardAvoidingContainer>
       <Screen>

@@ -1,6 +1,6 @@
 import { STATE_NAMES, type City } from '@workday-alarm/holiday-api';
 
-import type { CityMatch } from '@/domain/city-search';
+import { isElsewhereEntry, type CityMatch } from '@/domain/city-search';
 import { getRowPosition, type RowPosition } from '@/ui/row-position';
 
 export type CityListItem =
@@ -46,6 +46,6 @@ export function buildSections(matches: CityMatch[], pinnedCityId: string | null)
 
 /** Lists the "Elsewhere in <state>" entries, for a search without a match. */
 export function buildElsewhereSection(cities: readonly City[]): CityListItem[] {
-  const matches = cities.filter(({ name }) => name.startsWith('Elsewhere in ')).map((city) => ({ city, alias: null }));
+  const matches = cities.filter(({ name }) => isElsewhereEntry(name)).map((city) => ({ city, alias: null }));
   return buildSection('States and territories', matches);
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard } from 'react-native';
 
 import { settingsAtom } from '@/store/stored-data';
 
@@ -59,6 +60,16 @@ describe('first run', () => {
 });
 
 describe('search', () => {
+  test('the field loses focus when Android’s back action hides the keyboard', async () => {
+    await renderApp({ cityName: null });
+    await fireEvent(screen.getByLabelText(SEARCH_LABEL), 'focus');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await runExternally(() => DeviceEventEmitter.emit('keyboardDidHide'));
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+
   test('the button gives its space to the results while the field is focused', async () => {
     await renderApp({ cityName: null });
 

@@ -6,6 +6,7 @@ import { missingPermissionsAtom, permissionDetailsAtom } from '@/common/permissi
 import { PrivacyStatement } from '@/common/privacy-statement';
 import { StatusRow } from '@/common/status-row';
 import { useCommandRunner } from '@/common/use-command-runner';
+import { isPermissionMissing } from '@/domain/scheduler-state';
 import { completeOnboarding } from '@/store/settings-commands';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -49,13 +50,13 @@ export function PermissionsScreen(): ReactElement {
                 subtitle={status === 'blocked' ? 'Switch it on in your phone’s settings' : reason}
                 okLabel="Allowed"
                 action={
-                  status === 'granted'
-                    ? undefined
-                    : {
+                  isPermissionMissing(status)
+                    ? {
                         label: status === 'blocked' ? 'Settings' : 'Switch on',
                         variant: 'tonal',
                         onPress: () => void requestPermissions([name]),
                       }
+                    : undefined
                 }
               />
             ))}

@@ -1,11 +1,11 @@
-import { useFocusEffect, usePreventRemove } from 'expo-router';
+import { usePreventRemove } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
-import { useCallback, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { closeScreen } from '@/common/close-screen';
+import { useCloseScreen } from '@/common/use-close-screen';
 import { soundingRingsAtom } from '@/store/scheduler-atoms';
 import { Sunrise } from '@/ui/sunrise';
 import { ForceDarkTheme } from '@/ui/theme';
@@ -18,6 +18,7 @@ import { RingingDetails } from './ringing-details';
 const SUN_OFFSET = 72;
 
 export function RingingScreen(): ReactElement {
+  const closeScreen = useCloseScreen();
   const rings = useAtomValue(soundingRingsAtom);
   const insets = useSafeAreaInsets();
   const [layout, setLayout] = useState({ actionsHeight: 0, viewportHeight: 0, detailsHeight: 0 });
@@ -25,11 +26,11 @@ export function RingingScreen(): ReactElement {
 
   // Back must not leave the sound without its buttons.
   usePreventRemove(isSounding);
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSounding) closeScreen();
-    }, [isSounding]),
-  );
+  useEffect(() => {
+    // The keyboard of an editor underneath would cover the buttons.
+    if (isSounding) Keyboard.dismiss();
+    else closeScreen();
+  }, [isSounding, closeScreen]);
 
   function updateLayout(changes: Partial<typeof layout>): void {
     setLayout((current) => ({ ...current, ...changes }));

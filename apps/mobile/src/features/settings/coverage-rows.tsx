@@ -18,7 +18,7 @@ export function CoverageRows(): ReactElement {
   const { isProblem, description } = useAtomValue(holidayCoverageAtom);
   const { armedUntilDate } = useAtomValue(schedulerStateAtom);
   const today = useAtomValue(todayAtom);
-  const { isSyncing, startSync } = useHolidaySync();
+  const { isSyncing, runSync } = useHolidaySync();
   return (
     <RowGroup>
       <StatusRow
@@ -26,7 +26,7 @@ export function CoverageRows(): ReactElement {
         title="Public holidays"
         subtitle={description}
         okLabel="OK"
-        action={isProblem ? { label: 'Sync', isBusy: isSyncing, onPress: startSync } : undefined}
+        action={isProblem ? { label: 'Sync', isBusy: isSyncing, onPress: () => void runSync() } : undefined}
       />
       {armedUntilDate !== null && (
         <ListRow

@@ -11,7 +11,7 @@ import { HOLIDAY_MODES } from '@/domain/alarm';
 import { HOLIDAY_MODE_NAMES } from '@/domain/alarm-text';
 import { capitalize } from '@/domain/format';
 import { getLastSyncAt } from '@/domain/settings';
-import { formatSyncTime } from '@/domain/sync-text';
+import { formatSyncTime, SYNC_FAILURE_MESSAGES } from '@/domain/sync-text';
 import { setPreferences } from '@/store/settings-commands';
 import { settingsAtom } from '@/store/stored-data';
 import { todayAtom, uses24HourFormatAtom } from '@/store/time';
@@ -29,18 +29,21 @@ const HOLIDAY_MODE_OPTIONS = HOLIDAY_MODES.map((value) => ({ value, label: HOLID
 
 function SyncRow(): ReactElement {
   const { colors } = useTheme();
-  const { isSyncing, failureMessage, startSync } = useHolidaySync();
-  const lastSyncAt = getLastSyncAt(useAtomValue(settingsAtom));
+  const { isSyncing, runSync } = useHolidaySync();
+  const settings = useAtomValue(settingsAtom);
+  const lastSyncAt = getLastSyncAt(settings);
   const today = useAtomValue(todayAtom);
   const uses24HourFormat = useAtomValue(uses24HourFormatAtom);
   const lastSyncText = lastSyncAt === null ? 'Never' : capitalize(formatSyncTime(lastSyncAt, today, uses24HourFormat));
-  const row = { icon: RefreshCw, title: SYNC_TITLE, onPress: startSync };
+  const row = { icon: RefreshCw, title: SYNC_TITLE, onPress: () => void runSync() };
 
   if (isSyncing) {
     const spinner = <ActivityIndicator aria-hidden color={colors.textSecondary} />;
     return <ListRow {...row} value="Syncing…" trailing={spinner} />;
   }
-  if (failureMessage === null) return <ListRow {...row} value={lastSyncText} />;
+  if (settings.syncFailure === null) return <ListRow {...row} value={lastSyncText} />;
+
+  const failureMessage = SYNC_FAILURE_MESSAGES[settings.syncFailure];
   return (
     <ListRow
       {...row}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { permissionDetailsAtom, PERMISSION_REQUEST_FAILURE_MESSAGE } from '@/common/permission-details';
 import { StatusRow } from '@/common/status-row';
 import { useCommandRunner } from '@/common/use-command-runner';
-import type { PermissionName } from '@/domain/scheduler-state';
+import { isPermissionMissing, type PermissionName } from '@/domain/scheduler-state';
 import { requestPermission } from '@/store/scheduler-commands';
 import { RowGroup } from '@/ui/row-group';
 import { SectionHeading } from '@/ui/section-heading';
@@ -27,9 +27,9 @@ export function PermissionsSection(): ReactElement | null {
             key={name}
             icon={icon}
             title={title}
-            subtitle={status === 'granted' ? undefined : reason}
+            subtitle={isPermissionMissing(status) ? reason : undefined}
             okLabel="Allowed"
-            action={status === 'granted' ? undefined : { label: 'Fix', onPress: () => fixPermission(name) }}
+            action={isPermissionMissing(status) ? { label: 'Fix', onPress: () => fixPermission(name) } : undefined}
           />
         ))}
       </RowGroup>

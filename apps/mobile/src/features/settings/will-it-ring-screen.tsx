@@ -2,7 +2,7 @@ import { useAtomValue, useStore } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { closeScreen } from '@/common/close-screen';
+import { useCloseScreen } from '@/common/use-close-screen';
 import { restoreAlarms } from '@/store/rearm';
 import { rearmErrorAtom } from '@/store/scheduler-atoms';
 import { Banner } from '@/ui/banner';
@@ -19,6 +19,7 @@ import { VerdictCard } from './verdict-card';
 
 export function WillItRingScreen(): ReactElement {
   const store = useStore();
+  const closeScreen = useCloseScreen();
   const verdict = useVerdict();
   const hasRearmFailed = useAtomValue(rearmErrorAtom) !== null;
   return (

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CalendarGrid } from '@/common/calendar-grid';
-import { formatMonth, formatTime, getMonthName, getTimeParts, getWeekdayName } from '@/domain/format';
-import { getDayOfMonth, getWeekday, type LocalDate, type LocalTime } from '@/domain/local-time';
+import { formatCellDate } from '@/common/day-cell-content';
+import { formatMonth, formatTime, getTimeParts } from '@/domain/format';
+import { getDayOfMonth, type LocalDate, type LocalTime } from '@/domain/local-time';
 import type { Roster } from '@/domain/roster';
 import { getRosterTime } from '@/domain/roster-changes';
 import { todayAtom, uses24HourFormatAtom } from '@/store/time';
@@ -22,11 +23,6 @@ type RosterCalendarProps = {
   hasSeveralTimes: boolean;
   onPressDay: (date: LocalDate) => void;
 };
-
-/** "Monday, February 1". The day comes last, so that a cell's name contains its visible text (WCAG 2.5.3). */
-function formatSpokenDate(date: LocalDate): string {
-  return `${getWeekdayName(getWeekday(date))}, ${getMonthName(date)} ${getDayOfMonth(date)}`;
-}
 
 export function RosterCalendar({
   roster,
@@ -51,7 +47,7 @@ export function RosterCalendar({
     const workDayVariant = time === selectedTime ? 'accent' : 'tonal';
     return (
       <DayCell
-        label={`${formatSpokenDate(date)}, ${time === null ? 'off' : formatTime(time, uses24HourFormat)}`}
+        label={`${formatCellDate(date)}, ${time === null ? 'off' : formatTime(time, uses24HourFormat)}`}
         dayOfMonth={getDayOfMonth(date)}
         detail={formatDetail(time)}
         variant={time === null ? 'plain' : workDayVariant}

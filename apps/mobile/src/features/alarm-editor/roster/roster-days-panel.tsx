@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
 import { TimePicker } from '@/common/pickers';
+import { usePicker } from '@/common/use-picker';
 import { useTimeFormatter } from '@/common/use-time-formatter';
 import type { LocalDate, LocalTime } from '@/domain/local-time';
 import type { Roster } from '@/domain/roster';
@@ -12,7 +13,6 @@ import { Text } from '@/ui/text';
 
 import { ActionPanel } from '../action-panel';
 import { FormError } from '../alarm-form';
-import { usePicker } from '../use-picker';
 import { RosterCalendar } from './roster-calendar';
 
 type RosterDaysPanelProps = { roster: Roster; alarmTime: LocalTime; onChange: (roster: Roster) => void };

@@ -3,17 +3,17 @@ import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DatePicker } from '@/common/pickers';
+import { usePicker } from '@/common/use-picker';
 import { formatDate, getWeekdayName } from '@/domain/format';
 import { getWeekday } from '@/domain/local-time';
 import { isWeekend, ROSTER_PRESETS, type Roster } from '@/domain/roster';
 import { setRosterStartDate } from '@/domain/roster-changes';
 import { todayAtom } from '@/store/time';
 import { Banner } from '@/ui/banner';
+import { FieldRow, fieldRowStyles } from '@/ui/field-row';
 import { ListRow } from '@/ui/list-row';
 
 import { useAlarmForm, type ViewInstance } from '../alarm-form';
-import { FieldRow, fieldRowStyles } from '../field-row';
-import { usePicker } from '../use-picker';
 
 const TITLES = { rdo: 'RDO date', workDay: 'First day on', custom: 'Cycle starts' };
 

@@ -1,17 +1,16 @@
 import { useAtomValue } from 'jotai';
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { DatePicker } from '@/common/pickers';
+import { usePicker } from '@/common/use-picker';
 import { formatDate } from '@/domain/format';
 import type { LocalDate } from '@/domain/local-time';
 import { todayAtom } from '@/store/time';
 import { FieldError } from '@/ui/field-error';
+import { FieldRow, fieldRowStyles } from '@/ui/field-row';
 import { ListRow } from '@/ui/list-row';
-import { getRowShape } from '@/ui/row-position';
-import { useTheme } from '@/ui/theme';
-import { spacing } from '@/ui/tokens';
 
 type DateRowProps = {
   icon: LucideIcon;
@@ -33,46 +32,27 @@ export function DateRow({
   error,
   onChange,
 }: DateRowProps): ReactElement {
-  const { colors } = useTheme();
   const today = useAtomValue(todayAtom);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
-  function confirmDate(newDate: LocalDate): void {
-    setIsPickerOpen(false);
-    onChange(newDate);
-  }
+  const picker = usePicker(onChange);
 
   return (
-    <View style={[getRowShape(), { backgroundColor: colors.surface }]}>
+    <FieldRow>
       <ListRow
         icon={icon}
         title={title}
         value={date === undefined ? 'Choose' : formatDate(date, today)}
         valueColor={date === undefined ? 'accentText' : 'text'}
         hasChevron
-        onPress={openPicker}
+        onPress={picker.openPicker}
       />
       {error && (
-        <View style={styles.error}>
+        <View style={fieldRowStyles.message}>
           <FieldError message={error} />
         </View>
       )}
-      {isPickerOpen && (
-        <DatePicker
-          title={title}
-          value={date ?? suggestedDate}
-          minimumDate={minimumDate}
-          onConfirm={confirmDate}
-          onCancel={() => setIsPickerOpen(false)}
-        />
+      {picker.isOpen && (
+        <DatePicker title={title} value={date ?? suggestedDate} minimumDate={minimumDate} {...picker.handlers} />
       )}
-    </View>
+    </FieldRow>
   );
 }
-
-const styles = StyleSheet.create({ error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });

@@ -3,10 +3,13 @@ import { useAtomValue, useStore } from 'jotai';
 import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { Keyboard, View, type ScrollView } from 'react-native';
 
-import { closeScreen } from '@/common/close-screen';
+import { DeleteButton } from '@/common/delete-button';
+import { useCloseScreen } from '@/common/use-close-screen';
 import { useDiscardConfirmation } from '@/common/use-discard-confirmation';
+import { useEditorCommand } from '@/common/use-editor-command';
 import { getDatePart } from '@/domain/local-time';
 import { hasFieldErrors } from '@/domain/validation';
+import { deleteDayOff, saveDayOff } from '@/store/calendar-commands';
 import { refreshTime, todayAtom } from '@/store/time';
 import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form-screen';
@@ -15,20 +18,19 @@ import { ModalHeader } from '@/ui/modal-header';
 
 import { DateFields } from './date-fields';
 import { validateDayOffForm, type DayOffForm } from './day-off-form';
-import { DeleteDayOffButton } from './delete-day-off-button';
 import { EffectBanner } from './effect-banner';
 import { NameField } from './name-field';
 import { RangeSummary } from './range-summary';
-import { useDayOffCommands } from './use-day-off-commands';
 
 type DayOffEditorProps = { dayOffId: string; initialForm: DayOffForm; isNew: boolean };
 
 export function DayOffEditor({ dayOffId, initialForm, isNew }: DayOffEditorProps): ReactElement {
   const store = useStore();
+  const closeScreen = useCloseScreen();
   const [form, setForm] = useState(initialForm);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { discardDialog, closeWithoutConfirmation } = useDiscardConfirmation(!isEqual(form, initialForm));
-  const { isBusy, saveDraft, deleteEditedDayOff } = useDayOffCommands(dayOffId, closeWithoutConfirmation);
+  const { isBusy, runEditorCommand } = useEditorCommand(closeWithoutConfirmation);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const fieldOffsetsRef = useRef({ dates: 0, name: 0 });
 
@@ -50,12 +52,24 @@ export function DayOffEditor({ dayOffId, initialForm, isNew }: DayOffEditorProps
     setHasSubmitted(true);
     const currentErrors = validateDayOffForm(form, getDatePart(refreshTime(store).dateTime));
     if (range !== null && !hasFieldErrors(currentErrors)) {
-      void saveDraft({ name, ...range });
+      void runEditorCommand({
+        run: () => saveDayOff(store, dayOffId, { name, ...range }),
+        getSuccessMessage: () => 'Day off saved',
+        failureMessage: 'Couldn’t save this day off. Please try again.',
+      });
       return;
     }
     playHaptic('error');
     const invalidField = currentErrors.startDate || currentErrors.endDate ? 'dates' : 'name';
     scrollRef.current?.scrollTo({ y: fieldOffsetsRef.current[invalidField] });
+  }
+
+  function deleteEditedDayOff(): void {
+    void runEditorCommand({
+      run: () => deleteDayOff(store, dayOffId),
+      getSuccessMessage: () => 'Day off deleted',
+      failureMessage: 'Couldn’t delete this day off. Please try again.',
+    });
   }
 
   return (
@@ -65,7 +79,15 @@ export function DayOffEditor({ dayOffId, initialForm, isNew }: DayOffEditorProps
         <ModalHeader
           title={isNew ? 'New day off' : 'Edit day off'}
           onClose={closeScreen}
-          action={!isNew && <DeleteDayOffButton name={initialForm.name} onConfirm={() => void deleteEditedDayOff()} />}
+          action={
+            !isNew && (
+              <DeleteButton
+                noun="day off"
+                consequence={`“${initialForm.name}” will no longer keep your alarms quiet.`}
+                onConfirm={deleteEditedDayOff}
+              />
+            )
+          }
         />
       }
       footer={

@@ -3,7 +3,7 @@ import { formatDate, formatTime } from '@/domain/format';
 
 import type { DateRange, DayOffRing } from '../day-off-rings';
 
-function nameAlarm({ label }: Alarm): string {
+function formatAlarmName({ label }: Alarm): string {
   return label === '' ? 'Your alarm' : `“${label}”`;
 }
 
@@ -13,7 +13,7 @@ export function describeRemainingRings(rings: readonly DayOffRing[], uses24HourF
   if (firstRing === undefined) return null;
   const ringText = `${formatTime(firstRing.time, uses24HourFormat)} on ${formatDate(firstRing.date)}`;
   return rings.length === 1
-    ? `${nameAlarm(firstRing.alarm)} will still ring at ${ringText}.`
+    ? `${formatAlarmName(firstRing.alarm)} will still ring at ${ringText}.`
     : `${rings.length} alarms will still ring, the first at ${ringText}.`;
 }
 

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -29,11 +29,16 @@ export function MonthCalendar({ monthStart, onMonthChange }: MonthCalendarProps)
   const currentMonthStart = getMonthStart(useAtomValue(todayAtom));
   const isCurrentMonth = monthStart === currentMonthStart;
 
+  function showMonth(newMonthStart: LocalDate): void {
+    AccessibilityInfo.announceForAccessibility(formatMonth(newMonthStart));
+    onMonthChange(newMonthStart);
+  }
+
   function moveMonth(monthCount: number): void {
     const newMonthStart = addMonths(monthStart, monthCount);
     if (newMonthStart < currentMonthStart) return;
     playHaptic('selection');
-    onMonthChange(newMonthStart);
+    showMonth(newMonthStart);
   }
 
   const { offsetX, swipeGesture } = useMonthSwipe(moveMonth);
@@ -42,7 +47,7 @@ export function MonthCalendar({ monthStart, onMonthChange }: MonthCalendarProps)
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
       <View style={styles.header}>
-        <Text role="heading" aria-live="polite" variant="subheading" style={styles.title}>
+        <Text role="heading" variant="subheading" style={styles.title}>
           {formatMonth(monthStart)}
         </Text>
         <IconButton
@@ -68,7 +73,7 @@ export function MonthCalendar({ monthStart, onMonthChange }: MonthCalendarProps)
           label="Back to today"
           size="small"
           variant="tonal"
-          onPress={() => onMonthChange(currentMonthStart)}
+          onPress={() => showMonth(currentMonthStart)}
           style={styles.todayButton}
         />
       )}

@@ -4,7 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { IconButton } from '@/ui/icon-button';
 
-export function DeleteDayOffButton({ name, onConfirm }: { name: string; onConfirm: () => void }): ReactElement {
+type DeleteButtonProps = { noun: 'alarm' | 'day off'; consequence: string; onConfirm: () => void };
+
+/** An editor's delete button and its confirmation dialog. */
+export function DeleteButton({ noun, consequence, onConfirm }: DeleteButtonProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmDelete(): void {
@@ -14,13 +17,12 @@ export function DeleteDayOffButton({ name, onConfirm }: { name: string; onConfir
 
   return (
     <>
-      <IconButton icon={Trash} variant="destructive" label="Delete day off" onPress={() => setIsConfirming(true)} />
+      <IconButton icon={Trash} variant="destructive" label={`Delete ${noun}`} onPress={() => setIsConfirming(true)} />
       <ConfirmDialog
         isVisible={isConfirming}
-        title="Delete this day off?"
-        message={`“${name}” will no longer keep your alarms quiet.`}
+        title={`Delete this ${noun}?`}
+        message={consequence}
         confirmLabel="Delete"
-        isDestructive
         onConfirm={confirmDelete}
         onCancel={() => setIsConfirming(false)}
       />
