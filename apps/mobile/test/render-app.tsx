@@ -68,6 +68,11 @@ export async function runExternally(action: () => unknown) {
   await flushUpdates();
 }
 
+/** Waits until the ringing screen has shown its outcome and closed. */
+export function waitForRingingToClose() {
+  return runExternally(() => jest.advanceTimersByTimeAsync(1200));
+}
+
 /** Lets time pass with the app open: triggers fire, and then the screens' minute timer. */
 export async function advanceClockTo(app: TestApp, dateTime: LocalDateTime) {
   await runExternally(() => app.clock.advanceTo(dateTime));

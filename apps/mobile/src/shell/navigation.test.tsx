@@ -3,7 +3,15 @@ import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 
 import type { TestApp } from '../../test/create-test-app';
-import { advanceClockTo, enterText, pressButton, pressControl, renderApp, runExternally } from '../../test/render-app';
+import {
+  advanceClockTo,
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+  runExternally,
+  waitForRingingToClose,
+} from '../../test/render-app';
 
 const RING_TIME = '2027-01-27T06:30';
 
@@ -53,6 +61,7 @@ test('a city download that finishes during a ring closes the city picker underne
 
   await runExternally(releaseResponse);
   await pressButton('Dismiss');
+  await waitForRingingToClose();
 
   expect(app.getPathname()).toBe('/');
 });
@@ -105,6 +114,7 @@ describe('a link during a ring', () => {
     const app = await openLinkDuringRing();
 
     await pressButton('Dismiss');
+    await waitForRingingToClose();
 
     expect(app.getPathname()).toBe('/day/2027-01-28');
   });
@@ -113,6 +123,7 @@ describe('a link during a ring', () => {
     const app = await openLinkDuringRing();
 
     await pressButton('Dismiss');
+    await waitForRingingToClose();
 
     const stackState = app.getRouterState()?.routes[0]?.state;
     expect(stackState?.routes.map(({ name }) => name)).toEqual(['(tabs)', 'day/[date]']);

@@ -14,6 +14,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  waitForRingingToClose,
 } from '../../../test/render-app';
 
 const NEW_URL = '/alarm/new';
@@ -185,6 +186,7 @@ describe('closing', () => {
     await advanceClockTo(app, '2027-01-27T06:30');
 
     await pressButton(/^Dismiss/);
+    await waitForRingingToClose();
 
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('Gym');
   });

@@ -4,7 +4,15 @@ import { alarmsAtom } from '@/store/stored-data';
 
 import type { TestAppOptions } from '../../../test/create-test-app';
 import { getTriggerTime } from '../../../test/get-trigger-time';
-import { advanceClockTo, launchApp, prepareApp, pressButton, renderApp } from '../../../test/render-app';
+import {
+  advanceClockTo,
+  launchApp,
+  prepareApp,
+  pressButton,
+  renderApp,
+  runExternally,
+  waitForRingingToClose,
+} from '../../../test/render-app';
 
 async function renderRinging(alarms: TestAppOptions['alarms'], ringTime = '2027-01-27T06:30') {
   const app = await renderApp({ alarms });
@@ -36,8 +44,29 @@ test('Dismiss returns to the alarm list', async () => {
   const app = await renderRinging([{}]);
 
   await pressButton('Dismiss');
+  await waitForRingingToClose();
 
   expect(app.getPathname()).toBe('/');
+});
+
+test.each([
+  [/^Snooze/, 'Ringing again at 6:39 am'],
+  ['Dismiss', 'Alarm stopped'],
+])('after %s the screen stays for a moment, and absorbs a second tap', async (buttonName, message) => {
+  await renderRinging([{}]);
+
+  await pressButton(buttonName);
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+test('a ring removes a toast that would cover its buttons', async () => {
+  const app = await renderApp({ now: '2027-01-27T06:29', alarms: [{}, { time: '09:00' }] });
+  await pressButton('Skip next, 9:00 am alarm');
+
+  await runExternally(() => app.clock.advanceTo('2027-01-27T06:30'));
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
 
 test('Dismiss switches a Once alarm off', async () => {
