@@ -4,10 +4,10 @@ import { useEffect, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/ui/theme';
-import { ToastProvider } from '@/ui/toast-provider';
 
 import { RingingNavigation } from './ringing-navigation';
 import { RootStack } from './root-stack';
+import { RouteToastProvider } from './route-toast-provider';
 import { useStoreUpdates } from './use-store-updates';
 
 export function RootLayout(): ReactElement {
@@ -20,10 +20,10 @@ export function RootLayout(): ReactElement {
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
       {/* ExpoRoot's own provider does not measure the insets on every platform. */}
       <SafeAreaProvider>
-        <ToastProvider>
+        <RouteToastProvider>
           <RootStack />
           <RingingNavigation />
-        </ToastProvider>
+        </RouteToastProvider>
       </SafeAreaProvider>
     </ThemeProvider>
   );

@@ -5,12 +5,16 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { Toast, type ToastContent } from './toast';
 import { getToastTimeoutMs } from './toast-timeout';
 
-type ShowToast = (content: ToastContent) => void;
+/** Null removes the current toast. */
+type ShowToast = (content: ToastContent | null) => void;
 
 const ShowToastContext = createContext<ShowToast | null>(null);
 
 /** Shows one toast at a time above `children`. A new toast replaces the current one. */
-export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+export function ToastProvider({
+  bottomOffset = 0,
+  children,
+}: PropsWithChildren<{ bottomOffset?: number }>): ReactElement {
   const [content, setContent] = useState<ToastContent | null>(null);
 
   useEffect(() => {
@@ -25,7 +29,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
       {children}
       {content && (
         <ToastLayer>
-          <Toast {...content} onDismiss={() => setContent(null)} />
+          <Toast {...content} bottomOffset={bottomOffset} onDismiss={() => setContent(null)} />
         </ToastLayer>
       )}
     </ShowToastContext>

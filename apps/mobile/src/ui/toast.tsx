@@ -4,7 +4,6 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './button';
-import { FLOATING_ACTION_BUTTON_CLEARANCE } from './floating-action-button';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { FLOATING_SHADOW, radii, sizes, spacing } from './tokens';
@@ -13,7 +12,9 @@ import { useAnnouncement } from './use-announcement';
 
 export type ToastContent = { message: string; action?: { label: string; onPress: () => void } };
 
-export function Toast({ message, action, onDismiss }: ToastContent & { onDismiss: () => void }): ReactElement {
+type ToastProps = ToastContent & { bottomOffset: number; onDismiss: () => void };
+
+export function Toast({ message, action, bottomOffset, onDismiss }: ToastProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
@@ -24,7 +25,7 @@ export function Toast({ message, action, onDismiss }: ToastContent & { onDismiss
   }
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + sizes.tabBar + FLOATING_ACTION_BUTTON_CLEARANCE }]}>
+    <View style={[styles.container, { bottom: insets.bottom + bottomOffset }]}>
       <Animated.View
         entering={fadeInTransition}
         style={[styles.toast, !action && styles.passThrough, { backgroundColor: colors.inverseSurface }]}
