@@ -65,7 +65,7 @@ function applyInitialHolidayMode(draft: AlarmDraft, defaultHolidayMode: HolidayM
 /** Selects a roster preset. Weekday work starts next Monday, and shift work today. */
 export function setRosterPreset(draft: AlarmDraft, presetId: RosterPresetId, today: LocalDate): AlarmDraft {
   const startDate = ROSTER_PRESETS[presetId].isWeekdayWork ? addDays(getWeekStart(today), 7) : today;
-  const roster = createPresetRoster(presetId, startDate);
+  const roster: Roster = { ...createPresetRoster(presetId, startDate), isSuggested: true };
   return applyInitialHolidayMode({ ...draft, repeat: 'roster', roster }, 'skip');
 }
 
@@ -75,7 +75,7 @@ export function setCustomRoster(draft: AlarmDraft, roster: Roster): AlarmDraft {
 }
 
 /** Applies an edit to the cycle. A weekday preset that is edited into shift work loses its default of Skip. */
-export function setRoster(draft: AlarmDraft, roster: Roster): AlarmDraft {
+export function setRoster(draft: AlarmDraft, { isSuggested, ...roster }: Roster): AlarmDraft {
   const keepsHolidayMode = draft.holidayModeTouched || hasWeekendsOff(roster);
   return { ...draft, roster, holidayMode: keepsHolidayMode ? draft.holidayMode : 'ring' };
 }

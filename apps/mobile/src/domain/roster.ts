@@ -25,6 +25,8 @@ export type Roster = {
   presetId: RosterPresetId | null;
   startDate: LocalDate;
   days: RosterDay[];
+  /** Only in a draft: the app chose `startDate`, and the user has not yet edited or confirmed the roster. */
+  isSuggested?: true;
 };
 
 export type RosterPreset = {

@@ -23,3 +23,6 @@ export const soundingRingsAtom = atom((get) =>
 
 /** True when the OS lets no alarm ring. */
 export const isAlarmPermissionMissingAtom = atom((get) => isPermissionMissing(get(permissionsAtom)?.exactAlarm));
+
+/** False when the OS lets no alarm ring, or the armed plans may differ from the stored alarms. */
+export const areAlarmsArmedAtom = atom((get) => !get(isAlarmPermissionMissingAtom) && get(rearmErrorAtom) === null);

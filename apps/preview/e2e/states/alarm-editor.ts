@@ -159,6 +159,13 @@ export const states: PreviewState[] = [
     },
   },
   {
+    name: 'alarm-editor-roster-date-confirmation',
+    async enter(preview) {
+      await openNewAlarm(preview, 'Roster');
+      await saveInvalidDraft(preview, 'Is Mon 1 Feb an RDO?');
+    },
+  },
+  {
     name: 'alarm-editor-ios',
     async enter(preview) {
       await preview.openRoute('/alarm/new', { platform: 'ios', uses24HourFormat: true });

@@ -11,8 +11,10 @@ import { useEditorCommand } from '@/common/use-editor-command';
 import { useServices } from '@/common/use-services';
 import { useTimeFormatter } from '@/common/use-time-formatter';
 import type { AlarmDraft } from '@/domain/alarm';
+import { setRoster } from '@/domain/alarm-draft';
 import { getUnfinishedOnceRing } from '@/domain/alarm-status';
 import { validateAlarmDraft } from '@/domain/alarm-validation';
+import type { Roster } from '@/domain/roster';
 import { hasFieldErrors } from '@/domain/validation';
 import { deleteAlarm, getAlarmDraftErrors, saveAlarm } from '@/store/alarm-commands';
 import { alarmStatusesAtom } from '@/store/schedule';
@@ -29,6 +31,7 @@ import { HolidayFields } from './holiday-fields';
 import { LabelRow } from './label-row';
 import { NextRingLine } from './next-ring-line';
 import { RepeatFields } from './repeat-fields';
+import { SuggestedDateDialog } from './roster/suggested-date-dialog';
 import { getSaveMessage } from './save-message';
 import { SnoozeRow } from './snooze-row';
 import { TimeButton } from './time-button';
@@ -45,21 +48,35 @@ export function AlarmEditor({ alarmId, initialDraft, isNew }: AlarmEditorProps):
   const status = useAtomValue(alarmStatusesAtom).find(({ alarm }) => alarm.id === alarmId);
   const [draft, setDraft] = useState(initialDraft);
   const [invalidSaveCount, setInvalidSaveCount] = useState(0);
+  const [rosterToConfirm, setRosterToConfirm] = useState<Roster | null>(null);
   const { discardDialog, closeWithoutConfirmation } = useDiscardConfirmation(!isEqual(draft, initialDraft));
   const { isBusy, runEditorCommand } = useEditorCommand(closeWithoutConfirmation);
+
+  function saveDraft(validDraft: AlarmDraft): void {
+    void runEditorCommand({
+      run: () => saveAlarm(store, alarmId, validDraft),
+      getSuccessMessage: () => getSaveMessage(store, alarmId),
+      failureMessage: 'Couldn’t save this alarm. Please try again.',
+    });
+  }
+
+  function confirmRoster(roster: Roster): void {
+    const confirmedDraft = setRoster(draft, roster);
+    setRosterToConfirm(null);
+    setDraft(confirmedDraft);
+    saveDraft(confirmedDraft);
+  }
 
   function submitDraft(): void {
     Keyboard.dismiss();
     if (hasFieldErrors(getAlarmDraftErrors(store, alarmId, draft))) {
       playHaptic('error');
       setInvalidSaveCount((count) => count + 1);
-      return;
+    } else if (draft.repeat === 'roster' && draft.roster?.isSuggested) {
+      setRosterToConfirm(draft.roster);
+    } else {
+      saveDraft(draft);
     }
-    void runEditorCommand({
-      run: () => saveAlarm(store, alarmId, draft),
-      getSuccessMessage: () => getSaveMessage(store, alarmId),
-      failureMessage: 'Couldn’t save this alarm. Please try again.',
-    });
   }
 
   function deleteEditedAlarm(): void {
@@ -94,6 +111,13 @@ export function AlarmEditor({ alarmId, initialDraft, isNew }: AlarmEditorProps):
           <NextRingLine alarmId={alarmId} draft={draft} />
           <Button label="Save" isBusy={isBusy} onPress={submitDraft} />
           {discardDialog}
+          {rosterToConfirm && (
+            <SuggestedDateDialog
+              roster={rosterToConfirm}
+              onConfirm={() => confirmRoster(rosterToConfirm)}
+              onCancel={() => setRosterToConfirm(null)}
+            />
+          )}
         </>
       }
     >

@@ -10,7 +10,7 @@ import { buildAlarmPlan } from '@/domain/build-alarm-plan';
 import { getTimePart, type LocalDateTime } from '@/domain/local-time';
 import { describeNextRing, type NextRingText } from '@/domain/next-ring-text';
 import { workCalendarAtom } from '@/store/schedule';
-import { schedulerStateAtom } from '@/store/scheduler-atoms';
+import { isAlarmPermissionMissingAtom, schedulerStateAtom } from '@/store/scheduler-atoms';
 import { alarmsAtom } from '@/store/stored-data';
 import { instantAtom, todayAtom, uses24HourFormatAtom } from '@/store/time';
 import { Text } from '@/ui/text';
@@ -45,13 +45,14 @@ const outcomeGetterAtom = atom((get) => {
 
 function OutcomeText({ nextRingText, snoozedUntil }: DraftOutcome): ReactElement {
   const formatTime = useTimeFormatter();
+  const isPermissionMissing = useAtomValue(isAlarmPermissionMissingAtom);
   if (snoozedUntil !== null) {
     return <Text color="accentText" weight="semibold">{`Snoozed until ${formatTime(getTimePart(snoozedUntil))}`}</Text>;
   }
-  if (nextRingText === null) {
+  if (nextRingText === null || isPermissionMissing) {
     return (
       <Text color="error" weight="semibold">
-        Won’t ring
+        {isPermissionMissing ? 'Won’t ring until you allow alarms' : 'Won’t ring'}
       </Text>
     );
   }

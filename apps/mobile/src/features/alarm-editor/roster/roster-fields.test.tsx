@@ -114,3 +114,20 @@ test('a roster needs a work day', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Choose at least one work day');
 });
+
+test('Save asks about an RDO date that the user has not chosen', async () => {
+  await selectPattern('Nine-day fortnight');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('heading', { name: 'Is Mon 18 Jan an RDO?' })).toBeOnTheScreen();
+});
+
+test('confirming the suggested date saves the roster', async () => {
+  const app = await selectPattern('Nine-day fortnight');
+  await pressButton('Save');
+
+  await pressButton('Yes, save');
+
+  expect(getArmedTimes(app, ['2027-01-18', '2027-01-19'])).toEqual([null, '06:30']);
+});
