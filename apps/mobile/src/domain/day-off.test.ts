@@ -19,11 +19,11 @@ test.each<[string, Partial<DayOffDraft>, object]>([
   ['a blank name', { name: ' \n' }, { name: 'Give it a name' }],
   ['a name of control characters', { name: '\u0000' }, { name: 'Give it a name' }],
   ['a name of 41 characters', { name: 'a'.repeat(41) }, { name: 'Keep the name to 40 characters' }],
-  ['an end before its start', { startDate: '2027-01-13' }, { endDate: 'The end date can’t be before the start date' }],
+  ['an end before its start', { startDate: '2027-01-13' }, { endDate: 'The last day can’t be before the first day' }],
   [
     'an end in the past',
     { startDate: '2027-01-11', endDate: '2027-01-11' },
-    { endDate: 'The end date can’t be in the past' },
+    { endDate: 'The last day can’t be in the past' },
   ],
   ['61 days', { endDate: '2027-03-13' }, { endDate: 'Choose up to 60 days. For longer leave, add another.' }],
   ['an end on 30 February', { endDate: '2027-02-30' }, { endDate: 'Choose a date' }],

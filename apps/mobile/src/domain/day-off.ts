@@ -28,8 +28,8 @@ export function validateDayOffDraft(draft: DayOffDraft, today: LocalDate): Field
     startDate: dateSchema,
     endDate: v.pipe(
       dateSchema,
-      v.minValue(draft.startDate, 'The end date can’t be before the start date'),
-      v.minValue(today, 'The end date can’t be in the past'),
+      v.minValue(draft.startDate, 'The last day can’t be before the first day'),
+      v.minValue(today, 'The last day can’t be in the past'),
       v.check(
         () => !v.is(dateSchema, draft.startDate) || countDaysOff(draft) <= MAX_DAY_OFF_DAY_COUNT,
         `Choose up to ${MAX_DAY_OFF_DAY_COUNT} days. For longer leave, add another.`,

@@ -69,3 +69,8 @@ export function deleteAlarm(store: AppStore, alarmId: string): Promise<boolean> 
 export function restoreDeletedAlarm(store: AppStore, alarm: Alarm): Promise<boolean> {
   return commitChange(store, (transaction) => upsertAlarm(transaction, alarm));
 }
+
+/** Silences the alarm on every personal day off, whatever it does on holidays. */
+export function skipDaysOff(store: AppStore, alarmId: string): Promise<boolean> {
+  return updateAlarm(store, alarmId, (alarm) => ({ ...alarm, dayOffMode: 'skip' }));
+}

@@ -55,7 +55,7 @@ export const states: PreviewState[] = [
   },
   createNameErrorState('day-off-error-name-empty', '', 'Give it a name'),
   createNameErrorState('day-off-error-name-long', 'Driving to Nan’s for her ninetieth birthday', 'Keep the name'),
-  createEndDateErrorState('day-off-error-end-before-start', '2027-02-05', 'before the start date'),
+  createEndDateErrorState('day-off-error-end-before-start', '2027-02-05', 'before the first day'),
   createEndDateErrorState('day-off-error-range-long', '2027-04-09', 'Choose up to 60 days'),
   {
     name: 'day-off-error-date-missing',

@@ -25,6 +25,10 @@ export const states: PreviewState[] = [
   createState('leave', '2027-01-28', {
     daysOff: [{ name: 'Camping trip', startDate: '2027-01-27', endDate: '2027-01-29' }],
   }),
+  createState('leave-still-rings', '2027-01-28', {
+    alarms: [{ label: 'Swing', time: '04:30', repeat: 'daily', holidayMode: 'ring' }],
+    daysOff: [{ name: 'Annual leave', startDate: '2027-01-27', endDate: '2027-01-29' }],
+  }),
   createState('no-alarms', '2027-01-27', { alarms: [] }),
   createState('past', '2027-01-20'),
   {

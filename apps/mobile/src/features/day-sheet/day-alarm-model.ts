@@ -5,7 +5,7 @@ import { DEFAULT_DAY_OFF_NAME } from '@/domain/day-off';
 import { getWeekdayName } from '@/domain/format';
 import { getWeekday, joinDateTime, type LocalDate, type LocalDateTime, type LocalTime } from '@/domain/local-time';
 
-export type DayAction = 'skip' | 'ring' | 'ringAt' | 'reset';
+export type DayAction = 'skip' | 'skipDaysOff' | 'ring' | 'ringAt' | 'reset';
 
 export type DayAlarmModel = {
   alarm: Alarm;
@@ -48,6 +48,7 @@ function buildModel(entry: AgendaEntry, date: LocalDate, now: LocalDateTime, for
   const actions: DayAction[] = [];
   if (day.cause === 'override') actions.push('reset');
   if (isUpcoming) actions.push('skip');
+  if (isUpcoming && day.cause === 'dayOff' && day.time === day.normalTime) actions.push('skipDaysOff');
   if (isSilent && day.cause !== 'override' && joinDateTime(date, time) > now) actions.push('ring');
   actions.push('ringAt');
 

@@ -9,7 +9,7 @@ import { useTimeFormatter } from '@/common/use-time-formatter';
 import type { DateOverride } from '@/domain/alarm';
 import { getTimeParts } from '@/domain/format';
 import { joinDateTime, type LocalDate, type LocalTime } from '@/domain/local-time';
-import { setDateOverride } from '@/store/alarm-commands';
+import { setDateOverride, skipDaysOff } from '@/store/alarm-commands';
 import { refreshTime, uses24HourFormatAtom } from '@/store/time';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -24,6 +24,7 @@ import type { DayAction, DayAlarmModel } from './day-alarm-model';
 
 const ACTION_LABELS: Record<DayAction, string> = {
   skip: 'Skip',
+  skipDaysOff: 'Skip all days off',
   ring: 'Ring anyway',
   ringAt: 'Another time',
   reset: 'Reset',
@@ -52,6 +53,7 @@ export function DayAlarmPanel({ model, date }: { model: DayAlarmModel; date: Loc
   function runAction(action: DayAction): void {
     setError(null);
     if (action === 'ringAt') picker.openPicker();
+    else if (action === 'skipDaysOff') void runCommand(() => skipDaysOff(store, alarm.id));
     else saveOverride(action === 'reset' ? null : { action });
   }
 

@@ -4,6 +4,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import * as v from 'valibot';
 
+import { NotArmedBanner } from '@/common/not-armed-banner';
 import { NotFoundScreen } from '@/common/not-found-screen';
 import { useCloseScreen } from '@/common/use-close-screen';
 import { useTimeFormatter } from '@/common/use-time-formatter';
@@ -11,9 +12,7 @@ import type { DayAgenda } from '@/domain/day-agenda';
 import { capitalize, formatLongDate, formatRelativeDate } from '@/domain/format';
 import { countDaysBetween, getYear, type LocalDate } from '@/domain/local-time';
 import { agendaGetterAtom } from '@/store/schedule';
-import { isAlarmPermissionMissingAtom } from '@/store/scheduler-atoms';
 import { nowAtom, todayAtom } from '@/store/time';
-import { Banner } from '@/ui/banner';
 import { BottomSheet } from '@/ui/bottom-sheet';
 import { RowGroup } from '@/ui/row-group';
 import { RowPanel } from '@/ui/row-panel';
@@ -33,7 +32,6 @@ function DaySheet({ date }: { date: LocalDate }): ReactElement {
   const closeScreen = useCloseScreen();
   const today = useAtomValue(todayAtom);
   const agenda = useAtomValue(agendaGetterAtom)(date);
-  const isPermissionMissing = useAtomValue(isAlarmPermissionMissingAtom);
   const models = buildDayAlarmModels(agenda, useAtomValue(nowAtom), useTimeFormatter());
   const isPast = date < today;
 
@@ -44,7 +42,7 @@ function DaySheet({ date }: { date: LocalDate }): ReactElement {
       onClose={closeScreen}
       footer={!isPast && <DayOffButton date={date} />}
     >
-      {isPermissionMissing && <Banner tone="error" message="Nothing will ring until you allow alarms in Settings" />}
+      <NotArmedBanner />
       <RowGroup>
         {isPast || models.length === 0 ? (
           <RowPanel>

@@ -114,3 +114,12 @@ test.each(['2027-02-30', 'tomorrow', '2027-1-5', '0000-00-00', '%00', '__proto__
     expect(screen.getByText('Nothing here')).toBeOnTheScreen();
   },
 );
+
+test('"Skip all days off" silences an alarm that rings on holidays for the whole of the leave', async () => {
+  const daysOff = [{ name: 'Leave', startDate: '2027-01-26', endDate: '2027-01-28' }];
+  const app = await renderApp({ alarms: [{ holidayMode: 'ring' }], daysOff, url: '/day/2027-01-26' });
+
+  await pressButton(/^Skip all days off/);
+
+  expect(await getTriggerTime(app)).toBe('2027-01-29T06:30');
+});

@@ -3,6 +3,7 @@ import { atom, useAtomValue } from 'jotai';
 import { useMemo, useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
+import { NotArmedBanner } from '@/common/not-armed-banner';
 import { useHolidaySync } from '@/common/use-holiday-sync';
 import { getMonthStart } from '@/domain/local-time';
 import { advisoriesAtom, daysOffAtom, holidaysAtom } from '@/store/stored-data';
@@ -76,6 +77,7 @@ export function HolidaysScreen(): ReactElement {
             <HolidaysHeader />
             <View style={styles.controls}>
               <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+              <NotArmedBanner />
               <SyncNotice isPageEmpty={isListView && items.length === 0} />
               <AreaNote />
               {!isListView && (

@@ -139,7 +139,7 @@ describe('validation', () => {
   });
 
   test.each([
-    ['2027-02-07', 'The end date can’t be before the start date'],
+    ['2027-02-07', 'The last day can’t be before the first day'],
     ['2027-04-09', 'Choose up to 60 days. For longer leave, add another.'],
   ])('the last day %s is refused', async (endDate, expectedMessage) => {
     await openAnnualLeave();
@@ -211,4 +211,12 @@ describe('leaving', () => {
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
+});
+
+test('"Skip days off" silences the one alarm that would still ring', async () => {
+  const app = await openAnnualLeave({ alarms: [{ holidayMode: 'ring' }] });
+
+  await pressButton('Skip days off');
+
+  expect(app.alarmScheduler.plans[0]?.dateExceptions['2027-02-08']).toEqual({ time: null, reason: null });
 });
