@@ -78,7 +78,7 @@ export const states: PreviewState[] = [
     async enter(preview) {
       await preview.openRoute('/', { now: '2027-01-27T06:00', alarms: WORK });
       await preview.advanceClock(150);
-      await preview.page.getByText(/^Missed alarm/).waitFor();
+      await preview.page.getByText(/^Missed Work/).waitFor();
     },
   },
   {
@@ -104,6 +104,7 @@ export const states: PreviewState[] = [
       await dragFirstAlarm(preview, 0.8);
       await preview.page.mouse.up();
       await preview.page.getByRole('button', { name: 'Undo' }).waitFor();
+      await preview.page.getByRole('button', { name: /^7:15 am, Parkrun/ }).waitFor();
     },
   },
   {

@@ -6,12 +6,12 @@ import { isRingUpcoming, type AlarmStatus } from '@/domain/alarm-status';
 import { getTimePart, toDayNumber, type LocalDate, type LocalDateTime, type LocalTime } from '@/domain/local-time';
 import { describeNextRing, type NextRingText } from '@/domain/next-ring-text';
 import { alarmStatusesAtom, workCalendarAtom } from '@/store/schedule';
-import { isAlarmPermissionMissingAtom } from '@/store/scheduler-atoms';
+import { isAlarmPermissionMissingAtom, rearmErrorAtom } from '@/store/scheduler-atoms';
 import { alarmsAtom } from '@/store/stored-data';
 import { nowAtom, uses24HourFormatAtom } from '@/store/time';
 
 export type CardStatus =
-  | { kind: 'off' | 'noRing' | 'noPermission' }
+  | { kind: 'off' | 'noRing' | 'noPermission' | 'notArmed' }
   | { kind: 'snoozed'; time: LocalTime }
   | ({ kind: 'upcoming' } & NextRingText);
 
@@ -57,6 +57,8 @@ export const alarmCardModelsAtom = atom((get): AlarmCardModel[] => {
     if (snoozedUntil) {
       return { alarm, status: { kind: 'snoozed', time: getTimePart(snoozedUntil) }, action: { kind: 'dismiss' } };
     }
+    if (get(rearmErrorAtom) !== null) return { alarm, status: { kind: 'notArmed' }, action: null };
+
     const text = describeNextRing(status, get(workCalendarAtom), now, get(uses24HourFormatAtom));
     return {
       alarm,

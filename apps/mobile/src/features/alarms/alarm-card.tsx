@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -35,9 +34,9 @@ const HOLIDAY_MODE_DISPLAY = {
   altTime: { icon: CalendarClock, description: 'different time on holidays' },
 };
 
-type AlarmCardProps = { model: AlarmCardModel; onDelete: () => void };
+type AlarmCardProps = { model: AlarmCardModel; onPress: () => void; onDelete: () => void };
 
-export function AlarmCard({ model: { alarm, status, action }, onDelete }: AlarmCardProps): ReactElement {
+export function AlarmCard({ model: { alarm, status, action }, onPress, onDelete }: AlarmCardProps): ReactElement {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const isActionInline = !useIsLargeFont() && width >= MIN_INLINE_ACTION_WIDTH;
@@ -65,7 +64,7 @@ export function AlarmCard({ model: { alarm, status, action }, onDelete }: AlarmC
         accessibilityHint="Opens the editor"
         accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
         onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
-        onPress={() => router.navigate(`/alarm/${alarm.id}`)}
+        onPress={onPress}
         style={styles.body}
       >
         <TimeText {...getTimeParts(alarm.time, uses24HourFormat)} size="card" color={textColor} />

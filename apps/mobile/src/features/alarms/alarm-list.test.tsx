@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createPresetRoster } from '@/domain/roster';
 import { snoozeAlarms } from '@/store/scheduler-commands';
 
 import { getTriggerTime } from '../../../test/get-trigger-time';
@@ -11,6 +12,7 @@ import {
   renderApp,
   returnToForeground,
   runExternally,
+  waitForRingingToClose,
 } from '../../../test/render-app';
 
 const WORK = { label: 'Work' };
@@ -26,6 +28,7 @@ async function renderSnoozedAlarm() {
   const app = await renderApp({ alarms: [WORK] });
   await advanceClockTo(app, '2027-01-27T06:30');
   await runExternally(() => snoozeAlarms(app.store, ['alarm-1']));
+  await waitForRingingToClose();
   return app;
 }
 
@@ -150,6 +153,14 @@ describe('the summary', () => {
     await renderApp({ now, alarms: [WORK] });
 
     expect(screen.getByText(caption)).toBeOnTheScreen();
+  });
+
+  test('names a rostered day off', async () => {
+    const roster = createPresetRoster('nineDayFortnight', '2027-02-01');
+
+    await renderApp({ now: '2027-01-31T20:00', alarms: [{ repeat: 'roster', roster }] });
+
+    expect(screen.getByText('Rostered off tomorrow')).toBeOnTheScreen();
   });
 
   test('says when every alarm is off', async () => {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import isEqual from 'fast-deep-equal';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, useRef, type ReactElement } from 'react';
@@ -37,9 +38,15 @@ function DeleteBackground({ progress }: { progress: SharedValue<number> }): Reac
 /** An alarm card that a swipe to the left deletes. */
 export const AlarmRow = memo(function AlarmRow({ model }: { model: AlarmCardModel }): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipedRef = useRef(false);
   const runCommand = useCommandRunner();
   const showToast = useToast();
   const { alarm } = model;
+
+  function openEditor(): void {
+    // Releasing a swipe over the card can also end a press on it.
+    if (!isSwipedRef.current) router.navigate(`/alarm/${alarm.id}`);
+  }
 
   async function deleteWithUndo(): Promise<void> {
     playHaptic('delete');
@@ -64,10 +71,12 @@ export const AlarmRow = memo(function AlarmRow({ model }: { model: AlarmCardMode
         ref={swipeableRef}
         overshootRight={false}
         renderRightActions={(progress) => <DeleteBackground progress={progress} />}
+        onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+        onSwipeableClose={() => (isSwipedRef.current = false)}
         onSwipeableOpen={() => void deleteWithUndo()}
         containerStyle={styles.swipeable}
       >
-        <AlarmCard model={model} onDelete={() => void deleteWithUndo()} />
+        <AlarmCard model={model} onPress={openEditor} onDelete={() => void deleteWithUndo()} />
       </Swipeable>
     </View>
   );

@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { isElsewhereEntry } from '@/domain/city-search';
-import { isAlarmPermissionMissingAtom } from '@/store/scheduler-atoms';
+import { areAlarmsArmedAtom } from '@/store/scheduler-atoms';
 import { settingsAtom } from '@/store/stored-data';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -37,8 +37,8 @@ function renderAlarmRow({ item }: { item: AlarmCardModel }): ReactElement {
 }
 
 function ListHeader(): ReactElement {
-  // Without the permission nothing rings, so the summary and the week would promise times that are not armed.
-  const showsSchedule = !useAtomValue(isAlarmPermissionMissingAtom);
+  // The summary and the week must not promise times that are not armed.
+  const showsSchedule = useAtomValue(areAlarmsArmedAtom);
   return (
     <View style={styles.listHeader}>
       <HomeBanner />
@@ -90,7 +90,7 @@ export function AlarmsScreen(): ReactElement {
             keyExtractor={(model) => model.alarm.id}
             renderItem={renderAlarmRow}
             recycleItems={false}
-            estimatedItemSize={130}
+            estimatedItemSize={100}
             itemLayoutAnimation={layoutTransition}
             ListHeaderComponent={ListHeader}
             style={styles.list}

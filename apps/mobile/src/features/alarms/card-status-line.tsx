@@ -17,6 +17,8 @@ export function describeCardStatus(status: CardStatus, formatTime: (time: LocalT
       return 'Won’t ring';
     case 'noPermission':
       return 'Won’t ring until you allow alarms';
+    case 'notArmed':
+      return 'Might not ring';
     case 'snoozed':
       return `Snoozed until ${formatTime(status.time)}`;
     case 'upcoming':

@@ -38,13 +38,12 @@ function getPermissionBanner(get: Getter, name: PermissionName): HomeBannerModel
 }
 
 function getMissedBanner(get: Getter): HomeBannerModel | null {
-  const descriptions = get(schedulerStateAtom).missedRings.map(({ label, date, time }) =>
-    [formatTime(time, get(uses24HourFormatAtom)), label, formatRelativeDate(date, get(todayAtom))]
-      .filter(Boolean)
-      .join(' '),
+  const descriptions = get(schedulerStateAtom).missedRings.map(
+    ({ label, date, time }) =>
+      `${label || 'an alarm'} at ${formatTime(time, get(uses24HourFormatAtom))} ${formatRelativeDate(date, get(todayAtom))}`,
   );
   if (descriptions.length === 0) return null;
-  const message = `Missed ${descriptions.length === 1 ? 'alarm' : 'alarms'}: ${descriptions.join(', ')}`;
+  const message = `Missed ${descriptions.join(' and ')}`;
   return { tone: 'error', message, fixLabel: 'OK', fix: 'acknowledge' };
 }
 

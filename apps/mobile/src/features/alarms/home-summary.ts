@@ -69,7 +69,12 @@ export function buildHomeSummary(input: HomeSummaryInput): HomeSummary {
   if (sound === undefined) {
     return input.statuses.length === 0
       ? { variant: 'dayOff', caption: 'No alarm is on', headline: 'All off', detail: 'Switch one on to be woken' }
-      : { variant: 'dayOff', caption: 'No alarm is coming up', headline: 'All quiet', detail: 'Edit one to be woken' };
+      : {
+          variant: 'dayOff',
+          caption: 'No alarm is coming up',
+          headline: 'All quiet',
+          detail: 'Tap an alarm to change it',
+        };
   }
 
   const morning = getComingMorning(input);
@@ -78,9 +83,12 @@ export function buildHomeSummary(input: HomeSummaryInput): HomeSummary {
 
   const today = getDatePart(input.now.dateTime);
   const dayName = formatRelativeDate(morning, today);
+  const agenda = input.getAgenda(morning);
+  const isRosteredOff = agenda.entries.some(({ alarm, day }) => alarm.repeat === 'roster' && day.normalTime === null);
+  const usualCaption = isRosteredOff ? `Rostered off ${dayName}` : `No alarm ${dayName}`;
   return {
     variant: 'dayOff',
-    caption: getDayOffCaption(input.getAgenda(morning), dayName) ?? `No alarm ${dayName}`,
+    caption: getDayOffCaption(agenda, dayName) ?? usualCaption,
     headline: 'Sleep in',
     detail: `Next alarm ${formatDate(soundDate, today)}, ${formatTime(getTimePart(sound.dateTime), input.uses24HourFormat)}`,
   };

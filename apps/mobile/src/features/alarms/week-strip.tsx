@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
 import Sun from 'lucide-react-native/icons/sun';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +14,7 @@ import { agendaGetterAtom } from '@/store/schedule';
 import { todayAtom, uses24HourFormatAtom } from '@/store/time';
 import { DayCell } from '@/ui/day-cell';
 
-const SILENCE_SYMBOLS = { holiday: Sun, dayOff: Sun, skipped: AlarmClockOff, other: '–' };
+const SILENCE_SYMBOLS = { holiday: Sun, dayOff: TreePalm, skipped: AlarmClockOff, other: '–' };
 
 /** Today and the next six days. Each opens its day sheet. */
 export function WeekStrip(): ReactElement {
