@@ -24,7 +24,7 @@ type DayCellProps = {
   label: string;
   weekday?: string;
   dayOfMonth: number;
-  /** A time such as "6:30", or an icon. */
+  /** A time such as "6:30", or an icon. Each word gets a line, because "5:00 pm" is wider than a cell. */
   detail: string | LucideIcon;
   variant?: DayCellVariant;
   isOutlined?: boolean;
@@ -70,7 +70,7 @@ export function DayCell({
       </Text>
       <View style={styles.detail}>
         {typeof detail === 'string' ? (
-          <Text {...captionProps}>{detail}</Text>
+          <Text {...captionProps}>{detail.replace(' ', '\n')}</Text>
         ) : (
           <Icon icon={detail} color={secondary} size={14} />
         )}
@@ -81,6 +81,8 @@ export function DayCell({
 
 const styles = StyleSheet.create({
   cell: {
+    flexGrow: 1,
+    justifyContent: 'flex-start',
     minWidth: 0,
     alignItems: 'center',
     paddingVertical: 6,

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from './button';
 import { Sunrise } from './sunrise';
 import { Text } from './text';
 import { radii, spacing } from './tokens';
+
+/** In a shorter window, counted in font-scaled dp, the picture would push the action off the screen. */
+const MIN_ILLUSTRATED_HEIGHT = 660;
 
 type EmptyStateProps = {
   title: string;
@@ -14,11 +17,14 @@ type EmptyStateProps = {
 };
 
 export function EmptyState({ title, message, variant = 'workday', action }: EmptyStateProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <View style={styles.illustration}>
-        <Sunrise variant={variant} layout="circle" />
-      </View>
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
+        <View style={styles.illustration}>
+          <Sunrise variant={variant} layout="circle" />
+        </View>
+      )}
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>

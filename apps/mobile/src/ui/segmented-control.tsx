@@ -13,7 +13,7 @@ type SegmentedControlProps<Value> = {
   onChange: (value: Value) => void;
 };
 
-/** Connected radio segments, stacked at a large font scale. */
+/** Connected radio segments. More than two stack at a large font scale. */
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -21,7 +21,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const isLargeFont = useIsLargeFont();
-  if (isLargeFont)
+  if (isLargeFont && options.length > 2)
     return <ChoiceChips label={label} options={options} value={value} onChange={onChange} columnCount={1} />;
 
   return (

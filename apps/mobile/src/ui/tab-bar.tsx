@@ -23,6 +23,8 @@ export function TabBar({ state, emitter, navigateToTab, insets, tabs }: TabBarPr
     <View
       style={{
         backgroundColor: colors.surface,
+        borderTopColor: colors.surfaceRaised,
+        borderTopWidth: 1,
         paddingBottom: insets.bottom,
         paddingLeft: insets.left,
         paddingRight: insets.right,

@@ -1,9 +1,11 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { City } from '@workday-alarm/holiday-api';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useAtomValue } from 'jotai';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { buildCityIndex, searchCities } from '@/domain/city-search';
+import { settingsAtom } from '@/store/stored-data';
 import { ListRow } from '@/ui/list-row';
 import { SectionHeading } from '@/ui/section-heading';
 import { Text } from '@/ui/text';
@@ -38,18 +40,18 @@ function NoMatchMessage(): ReactElement {
 }
 
 export function CityList({ cities, query, selectedCityId, onSelect }: CityListProps): ReactElement {
-  const [initialCityId] = useState(selectedCityId);
+  const storedCityId = useAtomValue(settingsAtom).cityId;
   const index = useMemo(() => buildCityIndex(cities), [cities]);
   const matches = useMemo(() => searchCities(index, query), [index, query]);
   const hasMatch = matches.length > 0;
-  const pinnedCityId = query === '' ? initialCityId : null;
+  const pinnedCityId = query === '' ? storedCityId : null;
   const items = useMemo(
     () => (hasMatch ? buildSections(matches, pinnedCityId) : buildElsewhereSection(cities)),
     [cities, hasMatch, matches, pinnedCityId],
   );
 
   const listRef = useRef<LegendListRef>(null);
-  useEffect(() => void listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  useEffect(() => void listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query, storedCityId]);
 
   function renderItem({ item }: { item: CityListItem }): ReactElement {
     if (item.type === 'heading') return <SectionHeading title={item.title} />;

@@ -43,7 +43,10 @@ function SyncRow(): ReactElement {
   }
   if (settings.syncFailure === null) return <ListRow {...row} value={lastSyncText} />;
 
-  const failureMessage = SYNC_FAILURE_MESSAGES[settings.syncFailure];
+  const hasSavedHolidays = lastSyncAt !== null && settings.syncFailure !== 'cityNotSupported';
+  const failureMessage = hasSavedHolidays
+    ? 'Couldn’t refresh. Your saved holidays still apply.'
+    : SYNC_FAILURE_MESSAGES[settings.syncFailure];
   return (
     <ListRow
       {...row}

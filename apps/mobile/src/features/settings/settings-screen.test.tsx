@@ -34,7 +34,7 @@ describe('holidays', () => {
 
     await pressButton(/^Re-sync holidays/);
 
-    expect(screen.getByRole('button', { name: /Connect to download holidays for this city, Retry/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Your saved holidays still apply., Retry/ })).toBeOnTheScreen();
   });
 
   test('the default holiday mode is stored', async () => {
