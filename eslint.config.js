@@ -52,5 +52,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
+  // Expo inlines environment variables only in bundled code.
+  { files: ['apps/*/scripts/**'], rules: { 'expo/no-dynamic-env-var': 'off' } },
   ...importBoundaries.map((config) => ({ ignores: TEST_FILES, ...config })),
 ]);

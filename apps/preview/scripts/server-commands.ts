@@ -2,7 +2,7 @@ import path from 'node:path';
 
 export type ServerCommand = { command: string; cwd: string; env: Record<string, string> };
 
-export const PREVIEW_DIRECTORY = path.resolve(__dirname, '..');
+const PREVIEW_DIRECTORY = path.resolve(__dirname, '..');
 export const REPOSITORY_DIRECTORY = path.resolve(PREVIEW_DIRECTORY, '../..');
 
 /** Returns the port in the environment variable `name`, or `defaultPort` if it is unset or empty. */

@@ -5,8 +5,8 @@ import { gunzipSync } from 'node:zlib';
 import { CITIES, holidayResponseSchema } from '@workday-alarm/holiday-api';
 import * as v from 'valibot';
 
-import { createApp } from '../src/app';
 import { table } from './fixtures';
+import { createApp } from '../src/app';
 
 const app = createApp(table);
 const MELBOURNE_QUERY = 'city=Melbourne&from=2027&to=2027';

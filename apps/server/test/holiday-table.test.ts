@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { loadHolidayTable } from '../src/holiday-table';
 import { createDataDirectory, createTemporaryDirectory, getCalendar } from './fixtures';
+import { loadHolidayTable } from '../src/holiday-table';
 
 const VALID_FILE = `state: VIC
 sources:

@@ -4,8 +4,8 @@ import { test } from 'node:test';
 import { CITIES } from '@workday-alarm/holiday-api';
 import fc from 'fast-check';
 
-import { createApp } from '../src/app';
 import { getCalendar, table } from './fixtures';
+import { createApp } from '../src/app';
 
 const app = createApp(table);
 const RUN_OPTIONS = { seed: 20270110, numRuns: 2_000 };

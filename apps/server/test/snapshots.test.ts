@@ -3,8 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { createAreaSnapshots } from '../src/area-snapshots';
 import { table } from './fixtures';
+import { createAreaSnapshots } from '../src/area-snapshots';
 
 // After an intended change, run `npm run holidays:snapshots` and review the diff.
 const SNAPSHOT_DIRECTORY = path.join(import.meta.dirname, '../snapshots');

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import { parseDate } from '@internationalized/date';
 
-import { getCoverage, listRegionGaps, listUpcomingUnconfirmedRows } from '../src/table-report';
 import { table } from './fixtures';
+import { getCoverage, listRegionGaps, listUpcomingUnconfirmedRows } from '../src/table-report';
 
 function listUpcomingIds(today: string): string[] {
   return listUpcomingUnconfirmedRows(table, parseDate(today)).map(({ id }) => id);

@@ -26,7 +26,7 @@ export type AlarmPlan = {
 export type Ring = { date: LocalDate; time: LocalTime; reason: string | null };
 
 /** Returns the entry of `cycleTimes` for the day that is `dayOffset` days after the cycle's start date. */
-export function getCycleTime(cycleTimes: (LocalTime | null)[], dayOffset: number): LocalTime | null {
+function getCycleTime(cycleTimes: (LocalTime | null)[], dayOffset: number): LocalTime | null {
   return cycleTimes[floorMod(dayOffset, cycleTimes.length)] ?? null;
 }
 

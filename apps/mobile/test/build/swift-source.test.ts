@@ -1,6 +1,6 @@
+import { listStoredProperties, listSyntaxErrors, readSwiftFile, SWIFT_FILE_NAMES } from './swift-source';
 import { FakeIosBinding } from '../fakes/ios/fake-ios-binding';
 import { buildWorkPlan, FakeIphone } from '../fakes/ios/fake-iphone';
-import { listStoredProperties, listSyntaxErrors, readSwiftFile, SWIFT_FILE_NAMES } from './swift-source';
 
 describe('syntax', () => {
   test.each(SWIFT_FILE_NAMES)('%s has no syntax error', (fileName) => {

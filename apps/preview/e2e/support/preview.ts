@@ -2,9 +2,9 @@ import { expect, type Page } from '@playwright/test';
 
 import type { LocalDate, LocalTime } from '@/domain/local-time';
 
+import { waitForIdleDom } from './wait-for-idle-dom';
 import type { DeviceControls } from '../../src/device/device-controls';
 import type { Scenario } from '../../src/device/scenario';
-import { waitForIdleDom } from './wait-for-idle-dom';
 
 /** The evening before Australia Day, a Tuesday. */
 const DEFAULT_NOW = '2027-01-25T21:40';

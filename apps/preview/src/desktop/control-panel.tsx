@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 
 import type { PermissionName } from '@/domain/scheduler-state';
 
-import type { DeviceControls, DeviceStatus } from '../device/device-controls';
 import { ClockControls } from './clock-controls';
+import type { DeviceControls, DeviceStatus } from '../device/device-controls';
 
 const PERMISSIONS: { name: PermissionName; label: string }[] = [
   { name: 'exactAlarm', label: 'Alarms & reminders' },

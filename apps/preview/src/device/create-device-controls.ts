@@ -1,11 +1,11 @@
+import type { DeviceControls } from './device-controls';
+import { saveDeviceSettings } from './device-settings';
+import type { Faults } from './faults';
 import type { FakeAlarmScheduler } from '../../../mobile/test/fakes/fake-alarm-scheduler';
 import type { FakeClock } from '../../../mobile/test/fakes/fake-clock';
 import { toLocalDateTime } from '../../../mobile/test/fakes/scheduler/zoned-time';
 import { saveClock } from '../services/browser-clock';
 import { clearSchedulerStorage } from '../services/browser-scheduler';
-import type { DeviceControls } from './device-controls';
-import { saveDeviceSettings } from './device-settings';
-import type { Faults } from './faults';
 
 function relaunchApp(): void {
   window.location.replace('/');

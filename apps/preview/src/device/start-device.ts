@@ -5,6 +5,13 @@ import type { DiagnosticName, PermissionName } from '@/domain/scheduler-state';
 import { createHttpHolidaySource } from '@/services/http-holiday-source';
 import type { Services } from '@/services/services';
 
+import { createDeviceControls } from './create-device-controls';
+import type { DeviceControls } from './device-controls';
+import { loadDeviceSettings, saveDeviceSettings } from './device-settings';
+import { createFaultyFetch, createFaultyScheduler, type Faults } from './faults';
+import { emulateFontScale } from './font-scale';
+import type { Scenario } from './scenario';
+import { seedApp } from './seed-app';
 import type { FakeAlarmScheduler } from '../../../mobile/test/fakes/fake-alarm-scheduler';
 import { toEpochMs } from '../../../mobile/test/fakes/scheduler/zoned-time';
 import { DatePicker } from '../pickers/date-picker';
@@ -13,13 +20,6 @@ import { advanceClockInRealTime, restoreClock } from '../services/browser-clock'
 import { openBrowserDatabase } from '../services/browser-database';
 import { createBrowserScheduler } from '../services/browser-scheduler';
 import { createBrowserTonePlayer } from '../services/browser-tone-player';
-import { createDeviceControls } from './create-device-controls';
-import type { DeviceControls } from './device-controls';
-import { loadDeviceSettings, saveDeviceSettings } from './device-settings';
-import { createFaultyFetch, createFaultyScheduler, type Faults } from './faults';
-import { emulateFontScale } from './font-scale';
-import type { Scenario } from './scenario';
-import { seedApp } from './seed-app';
 
 const HOLIDAY_API_URL = process.env.EXPO_PUBLIC_HOLIDAY_API_URL ?? 'http://localhost:8787';
 

@@ -1,8 +1,8 @@
 import type { AlarmScheduler } from '@/services/alarm-scheduler';
 
+import { createBrowserTonePlayer } from './browser-tone-player';
 import { FakeAlarmScheduler } from '../../../mobile/test/fakes/fake-alarm-scheduler';
 import type { FakeClock } from '../../../mobile/test/fakes/fake-clock';
-import { createBrowserTonePlayer } from './browser-tone-player';
 
 const STORAGE_KEY = 'scheduler';
 

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { FakeClock } from '../../../../test/fakes/fake-clock';
 import { createAndroidPickers } from './android-pickers';
+import { FakeClock } from '../../../../test/fakes/fake-clock';
 
 // jest-expo's stand-in for the ExpoUI native module lacks this function.
 jest.mock('expo', () => {

@@ -1,8 +1,8 @@
 import { DateTimePicker } from '@expo/ui/community/datetime-picker';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 
-import { FakeClock } from '../../../../test/fakes/fake-clock';
 import { createIosPickers } from './ios-pickers';
+import { FakeClock } from '../../../../test/fakes/fake-clock';
 
 jest.mock('@expo/ui/community/datetime-picker', () => ({ DateTimePicker: jest.fn(() => null) }));
 

@@ -1,4 +1,3 @@
-import { FakeClock } from '../../../../test/fakes/fake-clock';
 import {
   clampToMinimumDate,
   convertDateToInstant,
@@ -6,6 +5,7 @@ import {
   convertInstantToTime,
   convertTimeToInstant,
 } from './picker-values';
+import { FakeClock } from '../../../../test/fakes/fake-clock';
 
 const TIME_ZONES = ['Australia/Sydney', 'Australia/Lord_Howe', 'Australia/Eucla', 'Pacific/Kiritimati', 'Pacific/Niue'];
 const SYDNEY_DAYLIGHT_SAVING_START = '2027-10-03';
