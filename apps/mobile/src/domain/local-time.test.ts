@@ -30,3 +30,24 @@ test('Sunday is weekday 7', () => {
 test('the week of a Sunday starts on the Monday before it', () => {
   expect(getWeekStart('2027-01-10')).toBe('2027-01-04');
 });
+
+describe('at the limits of the calendar', () => {
+  test.each([
+    ['9999-12-31', 1],
+    ['0001-01-01', -1],
+  ])('%s plus %i days stays on that date', (date, dayCount) => {
+    expect(addDays(date, dayCount)).toBe(date);
+  });
+
+  test('a conversion past the last date changes no later result', () => {
+    addDays('9999-12-31', 1);
+
+    expect(countDaysBetween('9999-01-01', '9999-12-31')).toBe(364);
+  });
+
+  test('a conversion of year 0000 changes no later result', () => {
+    getWeekday('0000-06-02');
+
+    expect(addDays('0001-06-01', 1)).toBe('0001-06-02');
+  });
+});

@@ -14,26 +14,32 @@ export const MONDAY_TO_FRIDAY: readonly Weekday[] = [1, 2, 3, 4, 5];
 
 const MINUTES_PER_DAY = 24 * 60;
 const calendar = new GregorianCalendar();
+const MIN_DAY_NUMBER = calendar.toJulianDay(parseDate('0001-01-01'));
+const MAX_DAY_NUMBER = calendar.toJulianDay(parseDate('9999-12-31'));
 
 // Without a JIT these conversions dominate every calendar loop, and each alarm converts the same few hundred dates.
+// Each cache holds only its own function's results: outside years 1 to 9999 the two functions are not inverses.
 const dayNumbersByDate = new Map<LocalDate, number>();
 const datesByDayNumber = new Map<number, LocalDate>();
 
-function cacheConversion(date: LocalDate, dayNumber: number): { date: LocalDate; dayNumber: number } {
-  dayNumbersByDate.set(date, dayNumber);
-  datesByDayNumber.set(dayNumber, date);
-  return { date, dayNumber };
-}
-
 /** Returns the Julian day number of `date`, on which day arithmetic is integer arithmetic. */
 export function toDayNumber(date: LocalDate): number {
-  return dayNumbersByDate.get(date) ?? cacheConversion(date, calendar.toJulianDay(parseDate(date))).dayNumber;
+  let dayNumber = dayNumbersByDate.get(date);
+  if (dayNumber === undefined) {
+    dayNumber = calendar.toJulianDay(parseDate(date));
+    dayNumbersByDate.set(date, dayNumber);
+  }
+  return dayNumber;
 }
 
+/** Clamps the result to the range from 0001-01-01 to 9999-12-31, outside which `fromJulianDay` gives a wrong date. */
 export function fromDayNumber(dayNumber: number): LocalDate {
-  return (
-    datesByDayNumber.get(dayNumber) ?? cacheConversion(calendar.fromJulianDay(dayNumber).toString(), dayNumber).date
-  );
+  let date = datesByDayNumber.get(dayNumber);
+  if (date === undefined) {
+    date = calendar.fromJulianDay(Math.min(Math.max(dayNumber, MIN_DAY_NUMBER), MAX_DAY_NUMBER)).toString();
+    datesByDayNumber.set(dayNumber, date);
+  }
+  return date;
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

@@ -106,7 +106,7 @@ test('closing a sheet that a deep link opened shows the alarm list', async () =>
   expect(app.getPathname()).toBe('/');
 });
 
-test.each(['2027-02-30', 'tomorrow', '2027-1-5', '0000-00-00', '%00', '__proto__'])(
+test.each(['2027-02-30', 'tomorrow', '2027-1-5', '0000-00-00', '0000-01-01', '%00', '__proto__'])(
   'the malformed date %s shows the not-found screen',
   async (date) => {
     await renderApp({ alarms, url: `/day/${date}` });
@@ -114,6 +114,15 @@ test.each(['2027-02-30', 'tomorrow', '2027-1-5', '0000-00-00', '%00', '__proto__
     expect(screen.getByText('Nothing here')).toBeOnTheScreen();
   },
 );
+
+test.each([
+  ['0001-01-01', 'Monday 1 January'],
+  ['9999-12-31', 'Friday 31 December'],
+])('the sheet opens on %s, a limit of the calendar', async (date, expectedTitle) => {
+  await renderApp({ alarms, url: `/day/${date}` });
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});
 
 test('"Skip all days off" silences an alarm that rings on holidays for the whole of the leave', async () => {
   const daysOff = [{ name: 'Leave', startDate: '2027-01-26', endDate: '2027-01-28' }];
