@@ -5,7 +5,7 @@ import type { Ring } from './alarm-plan';
 import { joinDateTime, WEEKDAYS, type LocalDate, type LocalDateTime, type LocalTime } from './local-time';
 import { MAX_ROSTER_DAY_COUNT, MIN_ROSTER_DAY_COUNT } from './roster';
 import { TONES } from './tones';
-import { dateSchema, getFieldErrors, maxCharacterCount, normalizeText, type FieldErrors } from './validation';
+import { dateSchema, getFieldErrors, normalizeText, type FieldErrors } from './validation';
 
 export const MAX_LABEL_LENGTH = 40;
 export const SNOOZE_MINUTES_RANGE = { min: 1, max: 30 };
@@ -24,7 +24,7 @@ const commonEntries = {
   label: v.pipe(
     v.string(),
     v.transform(normalizeText),
-    maxCharacterCount(MAX_LABEL_LENGTH, `Keep the label to ${MAX_LABEL_LENGTH} characters`),
+    v.maxCodePoints(MAX_LABEL_LENGTH, `Keep the label to ${MAX_LABEL_LENGTH} characters`),
   ),
   toneId: v.picklist(
     TONES.map((tone) => tone.id),

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { countDaysBetween, type LocalDate } from './local-time';
-import { dateSchema, getFieldErrors, maxCharacterCount, normalizeText, type FieldErrors } from './validation';
+import { dateSchema, getFieldErrors, normalizeText, type FieldErrors } from './validation';
 
 export const MAX_DAY_OFF_NAME_LENGTH = 40;
 export const MAX_DAY_OFF_DAY_COUNT = 60;
@@ -23,7 +23,7 @@ export function validateDayOffDraft(draft: DayOffDraft, today: LocalDate): Field
       v.string(),
       v.transform(normalizeText),
       v.nonEmpty('Give it a name'),
-      maxCharacterCount(MAX_DAY_OFF_NAME_LENGTH, `Keep the name to ${MAX_DAY_OFF_NAME_LENGTH} characters`),
+      v.maxCodePoints(MAX_DAY_OFF_NAME_LENGTH, `Keep the name to ${MAX_DAY_OFF_NAME_LENGTH} characters`),
     ),
     startDate: dateSchema,
     endDate: v.pipe(

@@ -12,13 +12,9 @@ export function normalizeText(text: string): string {
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
-/** Counts code points, so that a surrogate pair is one character. Hermes has no `Intl.Segmenter`. */
+/** Counts code points, as the schemas' `maxCodePoints` does. Hermes has no `Intl.Segmenter`. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
-}
-
-export function maxCharacterCount(limit: number, message: string): v.CheckAction<string, string> {
-  return v.check((text) => countCharacters(text) <= limit, message);
 }
 
 /** Returns the first error of each field of `input`. */
