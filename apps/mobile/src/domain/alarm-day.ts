@@ -1,5 +1,6 @@
 import { getDayOffMode, type Alarm, type AlarmDraft, type HolidayMode } from './alarm';
-import { floorMod, getWeekdayOfDayNumber, toDayNumber, type LocalDate, type LocalTime } from './local-time';
+import { getWeekdayOfDayNumber, toDayNumber, type LocalDate, type LocalTime } from './local-time';
+import { getRosterTimeOfDayNumber } from './roster';
 import type { WorkCalendar } from './work-calendar';
 
 /** What one alarm does on one date, and why. */
@@ -22,12 +23,8 @@ export function getNormalTime(alarm: AlarmDraft, date: LocalDate, dayNumber: num
       return alarm.days.includes(getWeekdayOfDayNumber(dayNumber)) ? alarm.time : null;
     case 'once':
       return date === alarm.onceDate ? alarm.time : null;
-    case 'roster': {
-      if (alarm.roster === null) return null;
-      const { startDate, days } = alarm.roster;
-      const day = days[floorMod(dayNumber - toDayNumber(startDate), days.length)];
-      return day?.isWorkDay ? (day.time ?? alarm.time) : null;
-    }
+    case 'roster':
+      return alarm.roster && getRosterTimeOfDayNumber(alarm.roster, dayNumber, alarm.time);
   }
 }
 

@@ -1,23 +1,25 @@
-import { countDaysBetween, floorMod, getWeekday, type LocalDate, type LocalTime } from './local-time';
-import { createPresetRoster, ROSTER_PRESETS, type Roster, type RosterDay } from './roster';
+import { floorMod, getWeekday, toDayNumber, type LocalDate, type LocalTime } from './local-time';
+import {
+  createPresetRoster,
+  getRosterDayIndex,
+  getRosterTimeOfDayNumber,
+  ROSTER_PRESETS,
+  type Roster,
+  type RosterDay,
+} from './roster';
 
 const OFF_DAY: RosterDay = { isWorkDay: false, time: null };
 
-function getDayIndex(roster: Roster, date: LocalDate): number {
-  return floorMod(countDaysBetween(roster.startDate, date), roster.days.length);
-}
-
 /** Returns the roster's time on `date`, or null if that date is rostered off. */
 export function getRosterTime(roster: Roster, date: LocalDate, alarmTime: LocalTime): LocalTime | null {
-  const day = roster.days[getDayIndex(roster, date)];
-  return day?.isWorkDay ? (day.time ?? alarmTime) : null;
+  return getRosterTimeOfDayNumber(roster, toDayNumber(date), alarmTime);
 }
 
 /** Gives the cycle day of `date` the time `time`, or rosters it off if it already has that time. */
 export function toggleRosterDay(roster: Roster, date: LocalDate, time: LocalTime, alarmTime: LocalTime): Roster {
   const currentTime = getRosterTime(roster, date, alarmTime);
   const newDay = currentTime === time ? OFF_DAY : { isWorkDay: true, time: time === alarmTime ? null : time };
-  const dayIndex = getDayIndex(roster, date);
+  const dayIndex = getRosterDayIndex(roster, toDayNumber(date));
   const isSamePattern = currentTime !== null && newDay.isWorkDay;
   return {
     ...roster,

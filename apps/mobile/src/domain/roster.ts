@@ -1,4 +1,12 @@
-import { getWeekday, listDates, MONDAY_TO_FRIDAY, type LocalDate, type LocalTime } from './local-time';
+import {
+  floorMod,
+  getWeekday,
+  listDates,
+  MONDAY_TO_FRIDAY,
+  toDayNumber,
+  type LocalDate,
+  type LocalTime,
+} from './local-time';
 
 export const MIN_ROSTER_DAY_COUNT = 2;
 export const MAX_ROSTER_DAY_COUNT = 56;
@@ -77,6 +85,17 @@ export const ROSTER_PRESETS: Record<RosterPresetId, RosterPreset> = {
     isRosteredOn: (dayIndex) => dayIndex < 14,
   },
 };
+
+/** Returns the index in `roster.days` of the date whose day number is `dayNumber`. */
+export function getRosterDayIndex(roster: Roster, dayNumber: number): number {
+  return floorMod(dayNumber - toDayNumber(roster.startDate), roster.days.length);
+}
+
+/** Returns null if the date of `dayNumber` is rostered off. */
+export function getRosterTimeOfDayNumber(roster: Roster, dayNumber: number, alarmTime: LocalTime): LocalTime | null {
+  const day = roster.days[getRosterDayIndex(roster, dayNumber)];
+  return day?.isWorkDay ? (day.time ?? alarmTime) : null;
+}
 
 export function isWeekend(date: LocalDate): boolean {
   return !MONDAY_TO_FRIDAY.includes(getWeekday(date));
