@@ -5,11 +5,11 @@ import { CITIES } from '@workday-alarm/holiday-api';
 
 import { exitWithError } from './exit-with-error';
 import { loadHolidayTable } from './holiday-table';
-import { readSettings } from './settings';
+import { DEFAULT_DATA_DIRECTORY, readSettings } from './settings';
 import { getCoverage, listRegionGaps, listUpcomingUnconfirmedRows } from './table-report';
 
 function printReport(): void {
-  const { dataDirectory } = readSettings(process.env, path.join(import.meta.dirname, '../data'));
+  const { dataDirectory } = readSettings(process.env, DEFAULT_DATA_DIRECTORY);
   const table = loadHolidayTable(dataDirectory);
   const currentDate = today('Australia/Sydney');
 

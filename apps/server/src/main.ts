@@ -1,18 +1,17 @@
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import path from 'node:path';
 
 import { getRequestListener } from '@hono/node-server';
 
 import { createApp } from './app';
 import { exitWithError } from './exit-with-error';
 import { loadHolidayTable } from './holiday-table';
-import { readSettings } from './settings';
+import { DEFAULT_DATA_DIRECTORY, readSettings } from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 5_000;
 
 function startServer(): void {
-  const settings = readSettings(process.env, path.join(import.meta.dirname, '../data'));
+  const settings = readSettings(process.env, DEFAULT_DATA_DIRECTORY);
   const app = createApp(loadHolidayTable(settings.dataDirectory));
   const server = createServer(getRequestListener(app.fetch));
 

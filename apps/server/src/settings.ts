@@ -1,6 +1,10 @@
+import path from 'node:path';
+
 import * as v from 'valibot';
 
 export type Settings = { host: string; port: number; dataDirectory: string };
+
+export const DEFAULT_DATA_DIRECTORY = path.join(import.meta.dirname, '../data');
 
 const portSchema = v.pipe(v.string(), v.digits(), v.transform(Number), v.maxValue(65_535));
 

@@ -4,9 +4,10 @@ import path from 'node:path';
 import { createAreaSnapshots } from './area-snapshots';
 import { exitWithError } from './exit-with-error';
 import { loadHolidayTable } from './holiday-table';
+import { DEFAULT_DATA_DIRECTORY } from './settings';
 
 function writeSnapshots(): void {
-  const snapshots = createAreaSnapshots(loadHolidayTable(path.join(import.meta.dirname, '../data')));
+  const snapshots = createAreaSnapshots(loadHolidayTable(DEFAULT_DATA_DIRECTORY));
   const snapshotDirectory = path.join(import.meta.dirname, '../snapshots');
 
   rmSync(snapshotDirectory, { recursive: true, force: true });

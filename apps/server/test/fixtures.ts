@@ -6,10 +6,9 @@ import type { TestContext } from 'node:test';
 
 import { type CityCalendar, findCity, getCityCalendar } from '../src/city-calendar';
 import { loadHolidayTable } from '../src/holiday-table';
+import { DEFAULT_DATA_DIRECTORY } from '../src/settings';
 
-export const DATA_DIRECTORY = path.join(import.meta.dirname, '../data');
-
-export const table = loadHolidayTable(DATA_DIRECTORY);
+export const table = loadHolidayTable(DEFAULT_DATA_DIRECTORY);
 
 export function getCalendar(cityName: string, year: number, holidayTable = table): CityCalendar {
   const city = findCity(cityName);
@@ -26,7 +25,7 @@ export function createTemporaryDirectory(context: TestContext): string {
 /** Returns a copy of the data directory with `text` added as `vic2.yaml`, which loads after Victoria's files. */
 export function createDataDirectory(context: TestContext, text: string): string {
   const directory = createTemporaryDirectory(context);
-  cpSync(DATA_DIRECTORY, directory, { recursive: true });
+  cpSync(DEFAULT_DATA_DIRECTORY, directory, { recursive: true });
   writeFileSync(path.join(directory, 'vic2.yaml'), text);
   return directory;
 }
