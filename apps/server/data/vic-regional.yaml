@@ -1,4 +1,4 @@
-# A non-metropolitan council may replace Melbourne Cup Day, and has until 90 days before the Cup to ask.
+# A non-metropolitan council may replace Melbourne Cup Day. Its request is due at least 90 days ahead of the Cup.
 state: VIC
 
 sources:

@@ -4,7 +4,7 @@ import type { LocalDateTime } from '@/domain/local-time';
 export type Clock = {
   getEpochMs(): number;
   getLocalDateTime(): LocalDateTime;
-  /** A nonexistent time moves forward by the daylight-saving gap; a repeated time gives its first instance. */
+  /** Adds the gap's length to a time that daylight saving skips, and picks the earlier instant of one it repeats. */
   convertToEpochMs(localDateTime: LocalDateTime): number;
   uses24HourFormat(): boolean;
 };

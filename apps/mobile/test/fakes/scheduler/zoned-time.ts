@@ -2,7 +2,7 @@ import { fromAbsolute, parseDateTime, toCalendarDateTime } from '@internationali
 
 import type { LocalDateTime } from '@/domain/local-time';
 
-/** A nonexistent time moves forward by the daylight-saving gap; a repeated time gives its first instance. */
+/** Adds the gap's length to a time that daylight saving skips, and picks the earlier instant of one it repeats. */
 export function toEpochMs(localDateTime: LocalDateTime, timeZone: string): number {
   return parseDateTime(localDateTime).toDate(timeZone, 'compatible').getTime();
 }

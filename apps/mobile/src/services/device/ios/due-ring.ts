@@ -58,7 +58,7 @@ function findPassedRingToday(plan: AlarmPlan, clock: Clock): Ring | null {
   return ring && getPlannedEpochMs(ring, clock) <= clock.getEpochMs() ? ring : null;
 }
 
-/** A time that had passed when its revision was saved is not overdue, but it may repeat as daylight saving ends. */
+/** A new revision has no overdue ring, unless the end of daylight saving repeats today's passed time. */
 function resolveNewRevision(plan: AlarmPlan, clock: Clock): Resolution {
   const ring = findPassedRingToday(plan, clock);
   const pinnedEpochMs = ring && getSecondInstanceEpochMs(ring, clock);
