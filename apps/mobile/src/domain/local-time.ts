@@ -14,31 +14,38 @@ export const MONDAY_TO_FRIDAY: readonly Weekday[] = [1, 2, 3, 4, 5];
 
 const MINUTES_PER_DAY = 24 * 60;
 const calendar = new GregorianCalendar();
-const MIN_DAY_NUMBER = calendar.toJulianDay(parseDate('0001-01-01'));
+const MIN_DATE = '0001-01-01';
+const MIN_DAY_NUMBER = calendar.toJulianDay(parseDate(MIN_DATE));
 const MAX_DAY_NUMBER = calendar.toJulianDay(parseDate('9999-12-31'));
 
 // Without a JIT these conversions dominate every calendar loop, and each alarm converts the same few hundred dates.
-// Each cache holds only its own function's results: outside years 1 to 9999 the two functions are not inverses.
 const dayNumbersByDate = new Map<LocalDate, number>();
 const datesByDayNumber = new Map<number, LocalDate>();
 
+function cacheConversion(date: LocalDate, dayNumber: number): void {
+  dayNumbersByDate.set(date, dayNumber);
+  datesByDayNumber.set(dayNumber, date);
+}
+
 /** Returns the Julian day number of `date`, on which day arithmetic is integer arithmetic. */
 export function toDayNumber(date: LocalDate): number {
-  let dayNumber = dayNumbersByDate.get(date);
-  if (dayNumber === undefined) {
-    dayNumber = calendar.toJulianDay(parseDate(date));
-    dayNumbersByDate.set(date, dayNumber);
-  }
+  const cachedDayNumber = dayNumbersByDate.get(date);
+  if (cachedDayNumber !== undefined) return cachedDayNumber;
+
+  const dayNumber = calendar.toJulianDay(parseDate(date));
+  // `parseDate` reads year 0000 as 0001, so that day number belongs to another date.
+  if (date >= MIN_DATE) cacheConversion(date, dayNumber);
   return dayNumber;
 }
 
 /** Clamps the result to the range from 0001-01-01 to 9999-12-31, outside which `fromJulianDay` gives a wrong date. */
 export function fromDayNumber(dayNumber: number): LocalDate {
-  let date = datesByDayNumber.get(dayNumber);
-  if (date === undefined) {
-    date = calendar.fromJulianDay(Math.min(Math.max(dayNumber, MIN_DAY_NUMBER), MAX_DAY_NUMBER)).toString();
-    datesByDayNumber.set(dayNumber, date);
-  }
+  const cachedDate = datesByDayNumber.get(dayNumber);
+  if (cachedDate !== undefined) return cachedDate;
+
+  const clampedDayNumber = Math.min(Math.max(dayNumber, MIN_DAY_NUMBER), MAX_DAY_NUMBER);
+  const date = calendar.fromJulianDay(clampedDayNumber).toString();
+  cacheConversion(date, clampedDayNumber);
   return date;
 }
 
