@@ -15,26 +15,26 @@ type ConfirmDialogProps = {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-
+  variant?: 'destructive' | 'primary';
   onConfirm: () => void;
   onCancel: () => void;
 };
 
-/** Asks before an action that destroys data. */
+/** Asks before an action, by default one that destroys data. */
 export function ConfirmDialog({
   isVisible,
   title,
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
-
+  variant = 'destructive',
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   const { colors } = useTheme();
 
   function confirmAction(): void {
-    playHaptic('delete');
+    if (variant === 'destructive') playHaptic('delete');
     onConfirm();
   }
 
@@ -50,7 +50,7 @@ export function ConfirmDialog({
             <Text color="textSecondary">{message}</Text>
             <View style={styles.actions}>
               <Button label={cancelLabel} variant="tonal" onPress={onCancel} style={styles.action} />
-              <Button label={confirmLabel} variant="destructive" onPress={confirmAction} style={styles.action} />
+              <Button label={confirmLabel} variant={variant} onPress={confirmAction} style={styles.action} />
             </View>
           </ScrollView>
         </View>

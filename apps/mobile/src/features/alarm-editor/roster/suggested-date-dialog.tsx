@@ -14,6 +14,7 @@ export function SuggestedDateDialog({ roster, onConfirm, onCancel }: SuggestedDa
       isVisible
       title={`Is ${formatDate(roster.startDate)} ${isRdo ? 'an RDO' : 'a first day on'}?`}
       message="Your whole roster is worked out from that date."
+      variant="primary"
       confirmLabel="Yes, save"
       cancelLabel="No, go back"
       onConfirm={onConfirm}

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { createPresetRoster } from '@/domain/roster';
 import { daysOffAtom } from '@/store/stored-data';
 
 import type { TestAppOptions } from '../../../../test/create-test-app';
@@ -213,8 +214,9 @@ describe('leaving', () => {
   });
 });
 
-test('"Skip days off" silences the one alarm that would still ring', async () => {
-  const app = await openAnnualLeave({ alarms: [{ holidayMode: 'ring' }] });
+test('"Skip days off" silences a shift roster that would still ring', async () => {
+  const roster = createPresetRoster('fourOnFourOff', '2027-02-08');
+  const app = await openAnnualLeave({ alarms: [{ repeat: 'roster', roster, holidayMode: 'ring' }] });
 
   await pressButton('Skip days off');
 

@@ -22,9 +22,9 @@ export function EffectBanner({ range }: { range: DateRange }): ReactElement {
   const warning = describeRemainingRings(rings, useAtomValue(uses24HourFormatAtom));
   if (warning === null) return <Banner tone="dayOff" icon={AlarmClockOff} message={describeSilence(range)} />;
 
-  // With several alarms, one button could silence an alarm that must always ring, such as one for medication.
+  // Only a roster is certainly a work alarm. Another may have to ring every day, such as one for medication.
   const alarm = rings.length === 1 ? rings[0]?.alarm : undefined;
-  if (alarm === undefined || getDayOffMode(alarm) !== 'ring') {
+  if (alarm?.repeat !== 'roster' || getDayOffMode(alarm) !== 'ring') {
     return <Banner tone="warning" icon={AlarmClock} message={`${warning} You can change that in Alarms.`} />;
   }
   const action = { label: 'Skip days off', onPress: () => void runCommand((store) => skipDaysOff(store, alarm.id)) };
