@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
 import { CITIES, type City } from '@workday-alarm/holiday-api';
-import { Hono } from 'hono';
+import { type Context, Hono } from 'hono';
 import { accepts } from 'hono/accepts';
 import { cors } from 'hono/cors';
 import { LRUCache } from 'lru-cache';
@@ -34,24 +34,24 @@ function encodeBody(table: HolidayTable, city: City, query: HolidayQuery): Encod
   return { identity, gzip: gzipSync(identity) };
 }
 
+function createResponse(context: Context, body: EncodedBody): Response {
+  const encoding = accepts(context, { header: 'Accept-Encoding', supports: ['gzip'], default: 'identity' });
+  return encoding === 'gzip'
+    ? new Response(body.gzip, { headers: GZIP_HEADERS })
+    : new Response(body.identity, { headers: IDENTITY_HEADERS });
+}
+
 /** Creates the routes without listening. Nothing here logs a request: the city is personal data. */
 export function createApp(table: HolidayTable): Hono {
-  // The table never changes while the process runs, and compression costs far more than the rest of a request.
-  const bodyCache = new LRUCache<string, EncodedBody>({ max: MAX_CACHED_BODY_COUNT });
-
-  function getBody(city: City, query: HolidayQuery): EncodedBody {
-    const cacheKey = `${city.id} ${query.from} ${query.to} ${query.view}`;
-    let body = bodyCache.get(cacheKey);
-    if (!body) {
-      body = encodeBody(table, city, query);
-      bodyCache.set(cacheKey, body);
-    }
-    return body;
-  }
+  // The table never changes while the process runs, so a URL that has succeeded needs no parsing or compression again.
+  const bodiesByUrl = new LRUCache<string, EncodedBody>({ max: MAX_CACHED_BODY_COUNT });
 
   const app = new Hono();
 
   app.get('/holidays', (context) => {
+    const cachedBody = bodiesByUrl.get(context.req.url);
+    if (cachedBody) return createResponse(context, cachedBody);
+
     const result = v.safeParse(holidayQuerySchema, context.req.query(), { abortEarly: true });
     if (!result.success) {
       const [issue] = result.issues;
@@ -64,11 +64,9 @@ export function createApp(table: HolidayTable): Hono {
       return context.json({ error, parameter: 'city' }, 404, UNCACHED_HEADERS);
     }
 
-    const body = getBody(city, result.output);
-    const encoding = accepts(context, { header: 'Accept-Encoding', supports: ['gzip'], default: 'identity' });
-    return encoding === 'gzip'
-      ? new Response(body.gzip, { headers: GZIP_HEADERS })
-      : new Response(body.identity, { headers: IDENTITY_HEADERS });
+    const body = encodeBody(table, city, result.output);
+    bodiesByUrl.set(context.req.url, body);
+    return createResponse(context, body);
   });
 
   app.options('/holidays', cors({ allowMethods: ['GET'] }));
