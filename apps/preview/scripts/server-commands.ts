@@ -27,6 +27,8 @@ export function getPreviewCommand(command: string, holidayServerPort: number): S
     command,
     cwd: PREVIEW_DIRECTORY,
     env: {
+      // Expo's dev server calls Promise.withResolvers, which Node 20 lacks.
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --require promise.withresolvers/auto`,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_PUBLIC_HOLIDAY_API_URL: `http://localhost:${holidayServerPort}`,
