@@ -139,8 +139,23 @@ export class AlarmSchedulerModel {
       if (!(error instanceof MaximumLimitReachedError)) throw error;
       const evictedId = this.listObsoleteIds(window)[0] ?? this.findFurthestId(alarm);
       if (evictedId === undefined) throw error;
-      this.cancelAlarm(evictedId);
+      this.replaceAlarm(evictedId, alarm);
+    }
+  }
+
+  private replaceAlarm(id: string, alarm: SystemAlarm): void {
+    const evictedAlarm = this.records.systemAlarms.get(id);
+    this.cancelAlarm(id);
+    try {
       this.scheduleAlarm(alarm);
+    } catch (error) {
+      try {
+        if (evictedAlarm && (evictedAlarm.epochMs ?? Infinity) > this.clock.getEpochMs())
+          this.scheduleAlarm(evictedAlarm);
+      } catch {
+        // Swift's `try?`: the first error is the one to report.
+      }
+      throw error;
     }
   }
 

@@ -1,4 +1,5 @@
 import { AlarmRecordsModel } from '../../../../test/fakes/ios/alarm-records-model';
+import { MaximumLimitReachedError } from '../../../../test/fakes/ios/fake-alarm-kit';
 import { buildOncePlan, buildWeekdayCycle, buildWorkPlan, FakeIphone } from '../../../../test/fakes/ios/fake-iphone';
 
 const SUNDAY_NIGHT = '2027-01-24T22:00';
@@ -143,6 +144,23 @@ describe('at the alarm limit', () => {
     await phone.openApp([buildWorkPlan(), { ...buildOncePlan('2027-01-26', '08:00'), alarmId: 'once' }]);
 
     expect(listDates(phone).sort()).toEqual(['2027-01-25', '2027-01-26', '2027-01-27']);
+  });
+
+  test('an alarm that made room is armed again if its replacement fails', async () => {
+    const phone = await armPhone([buildWorkPlan()], 3);
+    jest
+      .spyOn(phone.alarmKit, 'schedule')
+      .mockImplementationOnce(() => {
+        throw new MaximumLimitReachedError();
+      })
+      .mockImplementationOnce(() => {
+        throw new Error('schedule failed');
+      });
+
+    const plans = [buildWorkPlan(), { ...buildOncePlan('2027-01-26', '08:00'), alarmId: 'once' }];
+    await expect(phone.openApp(plans)).rejects.toThrow('schedule failed');
+
+    expect(listDates(phone).sort()).toEqual(['2027-01-25', '2027-01-27', '2027-01-28']);
   });
 
   test('an edit replaces every alarm', async () => {
