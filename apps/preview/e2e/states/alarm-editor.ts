@@ -162,7 +162,8 @@ export const states: PreviewState[] = [
     name: 'alarm-editor-roster-date-confirmation',
     async enter(preview) {
       await openNewAlarm(preview, 'Roster');
-      await saveInvalidDraft(preview, 'Is Mon 1 Feb an RDO?');
+      await pressButton(preview, 'Save');
+      await preview.page.getByText('Is Mon 1 Feb an RDO?').waitFor();
     },
   },
   {

@@ -1,3 +1,5 @@
+import { createPresetRoster } from '@/domain/roster';
+
 import type { Scenario } from '../../src/device/scenario';
 import type { Preview } from '../support/preview';
 import type { PreviewState } from '../support/state-catalogue';
@@ -43,6 +45,18 @@ export const states: PreviewState[] = [
   {
     name: 'day-off-still-rings',
     enter: (preview) => openExistingDayOff(preview, [{ label: 'Tablets', repeat: 'daily', holidayMode: 'ring' }]),
+  },
+  {
+    name: 'day-off-roster-still-rings',
+    enter: (preview) =>
+      openExistingDayOff(preview, [
+        {
+          label: 'Swing',
+          repeat: 'roster',
+          roster: createPresetRoster('fourOnFourOff', '2027-02-08'),
+          holidayMode: 'ring',
+        },
+      ]),
   },
   {
     name: 'day-off-keyboard-open',
